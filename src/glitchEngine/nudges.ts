@@ -36,3 +36,5 @@ export function nudgesFrom(cues: ContextCues): Nudges {
     disturbance: factor(cues.rhythm, cues.soundTilt),
   };
 }
+
+export const NO_NUDGES: Nudges = {size: 1, depth: 1, disturbance: 1};

@@ -1,0 +1,83 @@
+import {
+  ClipOp,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import type {Gpu} from '../device/threads';
+import {drawAveraged} from './averaging';
+import {withDisposal} from './disposal';
+import {driveFor} from './drive';
+import {sizeOf, withShortSide} from './geometry';
+import type {Recipe} from './recipe';
+import {preludeUniforms} from './shader/prelude';
+import {buildProgram, SOFT_SIDE} from './shader/program';
+import {imageShader, shadeCanvas} from './shading';
+import {STYLE_IDS} from './styleIds';
+import {STYLES} from './styles';
+import {renderScratch} from './surfaces';
+
+export interface Picture {
+  /** Upright and uncropped. */
+  photo: SkImage;
+  /** Afterimages over the same view, at any size. */
+  trail: SkImage | null;
+}
+
+const PROGRAMS = Object.fromEntries(
+  STYLE_IDS.map(id => [id, buildProgram(STYLES[id])]),
+);
+
+/**
+ * The one drawing function, for viewfinder, thumbnails, preview and file. It
+ * paints the photo's own rectangle, so the photo comes at the output's scale.
+ */
+export function drawGlitch(
+  canvas: SkCanvas,
+  gpu: Gpu,
+  {photo, trail}: Picture,
+  recipe: Recipe,
+): void {
+  'worklet';
+  const program = PROGRAMS[recipe.styleId];
+  const size = sizeOf(photo);
+  const drive = driveFor(recipe, size);
+  const {frame} = drive;
+  const uniforms = preludeUniforms(drive).concat(
+    program.uniforms?.(drive) ?? [],
+  );
+
+  withDisposal(own => {
+    const inputs = [own(imageShader(photo))];
+    if (program.readsSoft) {
+      const softSize = withShortSide(size, SOFT_SIDE);
+      const soft = renderScratch(gpu, 'soft', softSize, on =>
+        drawAveraged(on, gpu, photo, softSize),
+      );
+      inputs.push(own(imageShader(own(soft))));
+    }
+    program.layers.forEach(({name, cells, smooth, sksl}) => {
+      const layerSize = {
+        width: Math.ceil(frame.width * cells[0]),
+        height: Math.ceil(frame.height * cells[1]),
+      };
+      const layer = renderScratch(gpu, name, layerSize, on =>
+        shadeCanvas(on, {sksl, uniforms, inputs}),
+      );
+      inputs.push(own(imageShader(own(layer), smooth)));
+    });
+
+    const trailSize = trail ? sizeOf(trail) : frame;
+    uniforms.push(
+      trailSize.width / frame.width,
+      trailSize.height / frame.height,
+    );
+    inputs.push(
+      own(trail ? imageShader(trail) : Skia.Shader.MakeColor(Skia.Color(0))),
+    );
+    canvas.save();
+    canvas.clipRect({x: 0, y: 0, ...size}, ClipOp.Intersect, false);
+    shadeCanvas(canvas, {sksl: program.sksl, uniforms, inputs});
+    canvas.restore();
+  });
+}

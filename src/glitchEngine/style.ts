@@ -1,0 +1,46 @@
+import type {Drive} from './drive';
+
+/** A small texture that a style works out first, so each pixel does less. */
+export interface Layer {
+  /** Later passes read it through a function of this name. */
+  name: string;
+  /** Cells per short side, across and down. */
+  cells: readonly [number, number];
+  /** Whether reads blend between cells. */
+  smooth: boolean;
+  /**
+   * How far it may look into the photo. Later passes read it by offset, with
+   * what is left of their own reach. A layer with none is pure pattern, and is
+   * read by position.
+   */
+  reach?: number;
+  /** Defines `float4 fill(float2 p)`. Each channel keeps 8 bits from 0 to 1. */
+  shader: string;
+}
+
+export interface GlitchStyle {
+  name: string;
+  /** One line for the Style sheet. */
+  hint: string;
+  /** For the Guide: what noise, light and motion each do. */
+  guide: string;
+  /** For a style that recolours: even steps from dark to bright. */
+  palette?: readonly string[];
+  /** Whether it reads a small, averaged photo through `soft(offset)`. */
+  readsSoft?: boolean;
+  /** SkSL for all of its passes: constants, functions and `uniforms`' names. */
+  common?: string;
+  /** A worklet, for what is the same all over one picture. */
+  uniforms?: (drive: Drive) => number[];
+  layers?: readonly Layer[];
+  /**
+   * Defines three functions, called in this order. It can read the photo only
+   * through `look(offset)`, which keeps the offset within the bound.
+   *
+   * - `float2 bend(float2 p)`: the offset to where this pixel is taken from.
+   * - `float3 shade(float2 p, float2 offset, float3 seen)`: its colour.
+   * - `float4 afterimage(float2 p, float3 earlier, float3 seen)`: the trail's
+   *   colour, and in alpha its weight.
+   */
+  shader: string;
+}

@@ -1,0 +1,33 @@
+import type {SkImage} from '@shopify/react-native-skia';
+import type {Gpu} from '../device/threads';
+import {drawAveraged} from './averaging';
+import {withDisposal} from './disposal';
+import {sizeOf, withShortSide} from './geometry';
+import {SAMPLE_EVERY_MS} from './sceneMemory';
+import {renderImage} from './surfaces';
+import {advanceTrail, TRAIL_SIDE} from './trail';
+
+/** The trail, in main memory, that sweeping the phone across a still leaves. */
+export function sweepTrail(gpu: Gpu, photo: SkImage): SkImage {
+  'worklet';
+  const size = withShortSide(sizeOf(photo), TRAIL_SIDE);
+  return withDisposal(own => {
+    const viewFrom = (source: SkImage, shift: number) =>
+      own(
+        renderImage(gpu, size, canvas => {
+          canvas.translate(shift * TRAIL_SIDE, 0);
+          drawAveraged(canvas, gpu, source, size);
+        }),
+      );
+    const present = viewFrom(photo, 0);
+    const stamp = (shift: number, trail: SkImage | null) =>
+      advanceTrail(gpu, {
+        present,
+        earlier: viewFrom(present, shift),
+        hold: 0,
+        trail,
+        elapsedMs: SAMPLE_EVERY_MS,
+      });
+    return stamp(0.04, own(stamp(0.08, own(stamp(0.12, null)))));
+  });
+}
