@@ -1,0 +1,3 @@
+export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
+
+export type Sensitivity = (typeof SENSITIVITIES)[number];
