@@ -32,6 +32,10 @@ export const onInk: Palette = {
   onAccentFill: '#FFFFFF',
 };
 
+export const palettes = {paper: onPaper, ink: onInk};
+
+export type Tone = keyof typeof palettes;
+
 export const scrim = 'rgba(20, 16, 14, 0.72)';
 
 /** PostScript names, which are also the file names. */
@@ -48,6 +52,7 @@ export const textStyles = {
   heading: {fontFamily: fonts.title, fontSize: 17, lineHeight: 22},
   number: {fontFamily: fonts.number, fontSize: 14, lineHeight: 18},
   body: {fontFamily: fonts.body, fontSize: 15, lineHeight: 22},
+  strong: {fontFamily: fonts.label, fontSize: 15, lineHeight: 22},
   label: {fontFamily: fonts.label, fontSize: 14, lineHeight: 20},
   caption: {fontFamily: fonts.body, fontSize: 13, lineHeight: 18},
   small: {fontFamily: fonts.label, fontSize: 12, lineHeight: 16},

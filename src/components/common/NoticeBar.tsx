@@ -1,0 +1,52 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {useNotices} from '../../hooks/useStores';
+import {onInk, radius, touchTarget} from '../../theme/tokens';
+
+const READING_MS = 4000;
+const DECIDING_MS = 10000;
+
+/** Lies along the foot of its parent, which keeps it clear of the safe area. */
+export function NoticeBar() {
+  const focused = useIsFocused();
+  const notice = useNotices(notices => (focused ? notices.current : null));
+  const dismiss = useNotices(notices => notices.dismiss);
+
+  useEffect(() => {
+    // The snackbar is a live region, which iOS does not have.
+    if (notice && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(notice.text);
+    }
+  }, [notice]);
+
+  if (!notice) {
+    return null;
+  }
+  const {id, text, action} = notice;
+  return (
+    <Snackbar
+      key={id}
+      visible
+      role="alert"
+      action={action && {...action, contentStyle: styles.action}}
+      duration={action ? DECIDING_MS : READING_MS}
+      onDismiss={dismiss}
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: {paddingBottom: 0},
+  bar: {
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: onInk.hairline,
+  },
+  action: {minHeight: touchTarget},
+});

@@ -1,0 +1,79 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {StyleId} from '../../glitchEngine/styleIds';
+import {sampleRecipe, useSamplePictures} from '../../hooks/useSamplePictures';
+import {onPaper, radius, space} from '../../theme/tokens';
+import {AppText} from './AppText';
+import {SamplePicture} from './SamplePicture';
+
+const PICTURE_WIDTH = 1080;
+const FILLET = radius.card;
+
+interface PageBannerProps {
+  title: string;
+  styleId: StyleId;
+  /** Takes the height that a short page leaves free. */
+  grows?: boolean;
+}
+
+/** The title sits in a notch of paper, so it is legible whatever is drawn. */
+export function PageBanner({title, styleId, grows}: PageBannerProps) {
+  const recipes = useMemo(
+    () => [sampleRecipe(styleId, {noise: 0.3})],
+    [styleId],
+  );
+  const [uri] = useSamplePictures(recipes, PICTURE_WIDTH);
+  return (
+    <View style={[styles.banner, grows && styles.growing]}>
+      <SamplePicture uri={uri} style={styles.picture} />
+      <Fillet />
+      <View style={styles.foot}>
+        <View style={styles.notch}>
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+        </View>
+        <Fillet />
+      </View>
+    </View>
+  );
+}
+
+/** Rounds a corner of the picture where the notch cuts into it. */
+function Fillet() {
+  return (
+    <View style={styles.fillet}>
+      <View style={styles.filletRing} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {minHeight: 176, justifyContent: 'flex-end'},
+  growing: {flexGrow: 1},
+  picture: {...StyleSheet.absoluteFill, borderRadius: radius.banner},
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingRight: radius.banner,
+  },
+  notch: {
+    flexShrink: 1,
+    paddingTop: space.s,
+    paddingLeft: space.xs,
+    paddingRight: space.l,
+    borderTopRightRadius: FILLET,
+    backgroundColor: onPaper.ground,
+  },
+  fillet: {width: FILLET, height: FILLET, overflow: 'hidden'},
+  filletRing: {
+    position: 'absolute',
+    left: -FILLET,
+    bottom: -FILLET,
+    width: 4 * FILLET,
+    height: 4 * FILLET,
+    borderRadius: 2 * FILLET,
+    borderWidth: FILLET,
+    borderColor: onPaper.ground,
+  },
+});

@@ -1,0 +1,71 @@
+import {loadData, Skia, type SkImage} from '@shopify/react-native-skia';
+import {useEffect, useState} from 'react';
+import {NEUTRAL_CONTROLS, type ControlState} from '../ambient/controls';
+import sampleScene from '../assets/sample.jpg';
+import type {Device} from '../device/device';
+import type {Gpu} from '../device/threads';
+import {withDisposal} from '../glitchEngine/disposal';
+import {NO_NUDGES} from '../glitchEngine/nudges';
+import type {Recipe} from '../glitchEngine/recipe';
+import type {StyleId} from '../glitchEngine/styleIds';
+import {sweepTrail} from '../glitchEngine/sweepTrail';
+import {renderThumbnails} from '../glitchEngine/thumbnails';
+import {useDevice} from '../providers/DeviceProvider';
+
+export function sampleRecipe(
+  styleId: StyleId,
+  controls: Partial<ControlState>,
+): Recipe {
+  return {
+    styleId,
+    seed: 7,
+    clock: 3,
+    controls: {...NEUTRAL_CONTROLS, ...controls},
+    nudges: NO_NUDGES,
+    strength: 'normal',
+  };
+}
+
+function drawSamples(
+  gpu: Gpu,
+  photo: SkImage,
+  recipes: Recipe[],
+  shortSide: number,
+): string[] {
+  'worklet';
+  return withDisposal(own => {
+    const moving = recipes.some(({controls}) => controls.motion > 0);
+    const trail = moving ? own(sweepTrail(gpu, photo)) : null;
+    return renderThumbnails(gpu, {photo, trail}, recipes, shortSide);
+  });
+}
+
+async function renderSamples(
+  {threads, gpu}: Device,
+  recipes: Recipe[],
+  shortSide: number,
+): Promise<string[]> {
+  const photo = await loadData(sampleScene, data =>
+    withDisposal(own => Skia.Image.MakeImageFromEncoded(own(data))),
+  );
+  if (!photo) {
+    throw new Error("The sample scene couldn't be decoded");
+  }
+  return threads
+    .run('preview', drawSamples, gpu, photo, recipes, shortSide)
+    .finally(() => photo.dispose());
+}
+
+/** The sample scene as the engine draws each recipe. Empty until it is drawn. */
+export function useSamplePictures(
+  recipes: Recipe[],
+  shortSide: number,
+): (string | undefined)[] {
+  const device = useDevice();
+  const [uris, setUris] = useState<string[]>([]);
+  useEffect(() => {
+    // A page reads as well without its illustrations, so their frames stay plain.
+    renderSamples(device, recipes, shortSide).then(setUris, () => {});
+  }, [device, recipes, shortSide]);
+  return uris;
+}

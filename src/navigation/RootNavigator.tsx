@@ -1,0 +1,45 @@
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ErrorBoundary} from 'react-error-boundary';
+import {useSettings} from '../hooks/useStores';
+import {BurstPickerScreen} from '../screens/BurstPickerScreen';
+import {ErrorScreen} from '../screens/ErrorScreen';
+import {GateScreen} from '../screens/GateScreen';
+import {ReviewScreen} from '../screens/ReviewScreen';
+import {onInk} from '../theme/tokens';
+import type {RootRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const theme = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: onInk.ground},
+};
+
+export function RootNavigator() {
+  const onboardingDone = useSettings(settings => settings.onboardingDone);
+  return (
+    <ErrorBoundary FallbackComponent={ErrorScreen}>
+      <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {onboardingDone ? (
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={{animation: 'fade'}}
+            />
+          ) : (
+            <Stack.Screen name="Gate" component={GateScreen} />
+          )}
+          <Stack.Group
+            screenOptions={{presentation: 'fullScreenModal', animation: 'fade'}}
+          >
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="BurstPicker" component={BurstPickerScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,18 @@
+import {Page} from '../components/common/Page';
+import {PageBanner} from '../components/common/PageBanner';
+import {AboutCard} from '../components/settings/AboutCard';
+import {PictureCard} from '../components/settings/PictureCard';
+import {ResetButton} from '../components/settings/ResetButton';
+import {ShootingCard} from '../components/settings/ShootingCard';
+
+export function SettingsScreen() {
+  return (
+    <Page>
+      <PageBanner title="Settings" styleId="tape" />
+      <ShootingCard />
+      <PictureCard />
+      <AboutCard />
+      <ResetButton />
+    </Page>
+  );
+}
