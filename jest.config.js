@@ -6,11 +6,14 @@ module.exports = {
     '@shopify/react-native-skia/jestSetup.js',
     'react-native-gesture-handler/jestSetup.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/seedProperties.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/seedProperties.js',
+    '<rootDir>/__tests__/support/mockPlatform.js',
+  ],
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/bench/'],
   transform: {
-    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    '\\.(ttf|jpg)$': '<rootDir>/__tests__/support/assetPath.js',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@shopify|@sayem314|p-timeout))',

@@ -5,6 +5,7 @@ import sampleScene from '../assets/sample.jpg';
 import type {Device} from '../device/device';
 import type {Gpu} from '../device/threads';
 import {withDisposal} from '../glitchEngine/disposal';
+import {shortSideOf, sizeOf} from '../glitchEngine/geometry';
 import {NO_NUDGES} from '../glitchEngine/nudges';
 import type {Recipe} from '../glitchEngine/recipe';
 import type {StyleId} from '../glitchEngine/styleIds';
@@ -36,7 +37,8 @@ function drawSamples(
   return withDisposal(own => {
     const moving = recipes.some(({controls}) => controls.motion > 0);
     const trail = moving ? own(sweepTrail(gpu, photo)) : null;
-    return renderThumbnails(gpu, {photo, trail}, recipes, shortSide);
+    const side = Math.min(shortSide, shortSideOf(sizeOf(photo)));
+    return renderThumbnails(gpu, {photo, trail}, recipes, side);
   });
 }
 

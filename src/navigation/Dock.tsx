@@ -28,14 +28,7 @@ export function Dock({
             key={key}
             name={name as keyof TabRoutes}
             selected={index === state.index}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(name);
-            }}
+            onPress={() => navigation.navigate(name)}
           />
         ))}
       </View>

@@ -20,8 +20,8 @@ const theme = {
 export function RootNavigator() {
   const onboardingDone = useSettings(settings => settings.onboardingDone);
   return (
-    <ErrorBoundary FallbackComponent={ErrorScreen}>
-      <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <ErrorBoundary FallbackComponent={ErrorScreen}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {onboardingDone ? (
             <Stack.Screen
@@ -39,7 +39,7 @@ export function RootNavigator() {
             <Stack.Screen name="BurstPicker" component={BurstPickerScreen} />
           </Stack.Group>
         </Stack.Navigator>
-      </NavigationContainer>
-    </ErrorBoundary>
+      </ErrorBoundary>
+    </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import {
 import {useAccess} from '../hooks/useStores';
 import {CameraBlockedScreen} from '../screens/CameraBlockedScreen';
 import {CameraScreen} from '../screens/CameraScreen';
+import {GuideScreen} from '../screens/GuideScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {onInk, onPaper} from '../theme/tokens';
 import {Dock} from './Dock';
@@ -26,6 +27,7 @@ export function TabNavigator() {
         component={hasCamera ? CameraScreen : CameraBlockedScreen}
         options={hasCamera ? ink : paper}
       />
+      <Tabs.Screen name="Guide" component={GuideScreen} options={paper} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={paper} />
     </Tabs.Navigator>
   );
