@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Glitch Camera</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/app.css" />
+    <script defer src="/canvaskit.js"></script>
+    <script defer id="bundle" src="/dev/index.bundle?platform=web"></script>
+  </head>
+  <body>
+    <div id="page">
+      <p class="waiting">
+        Building Glitch Camera. The first time is the slowest.
+      </p>
+    </div>
+  </body>
+</html>
