@@ -8,6 +8,9 @@ const TIME_CONSTANT_MS: Record<SensorResponse, number> = {
   fast: 100,
 };
 
+/** The time of a sample that never came, so that the next one counts whole. */
+export const NEVER = -Infinity;
+
 /** Real time between samples makes the curve the same at any sample rate. */
 export function smooth(
   current: number,
@@ -15,6 +18,6 @@ export function smooth(
   elapsedMs: number,
   response: SensorResponse,
 ): number {
-  const alpha = 1 - Math.exp(-elapsedMs / TIME_CONSTANT_MS[response]);
-  return current + alpha * (target - current);
+  const kept = Math.exp(-Math.max(0, elapsedMs) / TIME_CONSTANT_MS[response]);
+  return target + kept * (current - target);
 }
