@@ -1,9 +1,9 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import {App} from './App';
+import {name} from './app.json';
+import {openPhone} from './src/native/phone';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => {
+  const device = openPhone();
+  return () => <App device={device} />;
+});
