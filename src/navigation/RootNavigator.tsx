@@ -5,6 +5,7 @@ import {useSettings} from '../hooks/useStores';
 import {BurstPickerScreen} from '../screens/BurstPickerScreen';
 import {ErrorScreen} from '../screens/ErrorScreen';
 import {GateScreen} from '../screens/GateScreen';
+import {LicencesScreen} from '../screens/LicencesScreen';
 import {ReviewScreen} from '../screens/ReviewScreen';
 import {onInk} from '../theme/tokens';
 import type {RootRoutes} from './routes';
@@ -32,6 +33,7 @@ export function RootNavigator() {
           ) : (
             <Stack.Screen name="Gate" component={GateScreen} />
           )}
+          <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Group
             screenOptions={{presentation: 'fullScreenModal', animation: 'fade'}}
           >

@@ -7,32 +7,35 @@ import {Ground} from './Ground';
 import {NoticeBar} from './NoticeBar';
 
 interface PageProps {
-  children: ReactNode;
-  /** Stays in reach under the part that scrolls. */
+  /** Header and footer stay in reach while the rest scrolls. */
+  header?: ReactNode;
   footer?: ReactNode;
+  children: ReactNode;
 }
 
 /** A column of cards on paper. */
-export function Page({children, footer}: PageProps) {
+export function Page({header, footer, children}: PageProps) {
   const insets = useSafeAreaInsets();
-  // Under a tab the dock already keeps clear of the home bar.
-  const underTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = underTab ? space.xs : Math.max(insets.bottom, space.l);
+  const aboveDock = useContext(BottomTabBarHeightContext) !== undefined;
+  const foot = {paddingBottom: aboveDock ? space.s : insets.bottom + space.m};
   return (
     <Ground tone="paper" style={{paddingTop: insets.top}}>
+      {header && <View style={styles.column}>{header}</View>}
       <View style={styles.body}>
         <ScrollView
           tabIndex={0}
-          contentContainerStyle={[pageColumn, styles.content]}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            !footer && foot,
+          ]}
         >
           {children}
         </ScrollView>
         <NoticeBar />
       </View>
       {footer && (
-        <View style={[pageColumn, styles.footer, {paddingBottom}]}>
-          {footer}
-        </View>
+        <View style={[styles.column, styles.footer, foot]}>{footer}</View>
       )}
     </Ground>
   );
@@ -43,12 +46,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: maxContentWidth,
-    gap: space.m,
-    padding: space.m,
+    paddingHorizontal: space.m,
   },
   body: {flex: 1},
-  content: {flexGrow: 1},
-  footer: {gap: space.s},
+  content: {flexGrow: 1, gap: space.m, paddingTop: space.m},
+  footer: {gap: space.s, paddingTop: space.m},
 });
-
-export const pageColumn = styles.column;
