@@ -1,0 +1,92 @@
+import type {SkImage} from '@shopify/react-native-skia';
+import {createStore} from 'zustand';
+import {controlsOf, cuesOf} from '../ambient/ambient';
+import type {ContextCues} from '../ambient/cues';
+import type {Sound} from '../ambient/hearing';
+import type {Device} from '../device/device';
+import {advanceClock} from '../glitchEngine/clock';
+import {nudgesFrom} from '../glitchEngine/nudges';
+import type {Recipe} from '../glitchEngine/recipe';
+import {drawSeed, photoId} from '../glitchEngine/signature';
+import {createViewfinder} from '../glitchEngine/viewfinder';
+import type {Capture} from './capture';
+import {createLens} from './lens';
+import type {Look, Preferences} from './preferences';
+import type {Senses} from './senses';
+
+/** A capture without its still. */
+export type Moment = Pick<Capture, 'id' | 'recipe' | 'cues' | 'trail'>;
+
+export type PictureStatus = 'awaited' | 'live' | 'failed';
+
+export type LiveView = ReturnType<typeof createLiveView>;
+
+/** Shows the next shot before it is taken: it holds that shot's seed and clock. */
+export function createLiveView(
+  device: Device,
+  senses: Senses,
+  preferences: () => Preferences,
+  showPicture: (picture: SkImage) => void,
+) {
+  const store = createStore<PictureStatus>()(() => 'awaited');
+  const viewfinder = createViewfinder(device, {
+    nextView() {
+      tick();
+      const {hold} = senses.store.getState().posture;
+      return {recipe: recipeFor(preferences().look, readCues()), hold};
+    },
+    onPicture(picture) {
+      showPicture(picture);
+      store.setState('live');
+    },
+    onScene: senses.seeScene,
+    onFault: () => store.setState('failed'),
+  });
+  const lens = createLens(device, viewfinder.onFrame);
+  let seed = drawSeed(device.randomBits(), readCues());
+  let clock = 0;
+  let tickedAt = 0;
+
+  function readCues(): ContextCues {
+    const {facing} = lens.store.getState();
+    return cuesOf(senses.store.getState(), facing, new Date());
+  }
+
+  function recipeFor(look: Look, cues: ContextCues, sound?: Sound): Recipe {
+    const controls = {...controlsOf(senses.store.getState()), ...sound};
+    return {...look, seed, clock, controls, nudges: nudgesFrom(cues)};
+  }
+
+  function tick(): void {
+    const now = performance.now();
+    if (!preferences().reduceMotion) {
+      const controls = controlsOf(senses.store.getState());
+      clock = advanceClock(clock, controls, (now - tickedAt) / 1000);
+    }
+    tickedAt = now;
+  }
+
+  // Frames from before a start, a stop or an interruption belong to no trail.
+  lens.store.subscribe(() => {
+    tickedAt = performance.now();
+    senses.forgetScene();
+    viewfinder.restart();
+    store.setState('awaited');
+  });
+
+  return {
+    store,
+    lens,
+    copyScene: viewfinder.copyScene,
+    recipe: () => recipeFor(preferences().look, readCues()),
+
+    /** Uses up the seed. `sound` takes the place of the smoothed readings. */
+    takeMoment(look: Look, sound?: Sound): Moment {
+      const cues = readCues();
+      const recipe = recipeFor(look, cues, sound);
+      seed = drawSeed(device.randomBits(), cues);
+      const id = photoId(recipe.seed, cues.timestamp);
+      return {id, recipe, cues, trail: viewfinder.copyTrail()};
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {releaseCapture, type Capture} from '../../capture/capture';
+import type {Device} from '../../device/device';
+import {loadOriginal} from '../../export/loadOriginal';
+import {renderThumbnails} from '../../glitchEngine/thumbnails';
+import {useDevice} from '../../providers/DeviceProvider';
+import {useStores} from '../../providers/StoresProvider';
+
+const SHORT_SIDE = 600;
+
+export interface BurstThumbnail {
+  uri: string;
+  /** Width over height. */
+  ratio: number;
+}
+
+async function drawThumbnail(
+  device: Device,
+  {originalUri, trail, recipe}: Capture,
+): Promise<BurstThumbnail> {
+  const photo = await loadOriginal(device, originalUri);
+  const ratio = photo.width() / photo.height();
+  const {threads, gpu} = device;
+  const [uri] = await threads
+    .run('preview', renderThumbnails, gpu, {photo, trail}, [recipe], SHORT_SIDE)
+    .finally(() => photo.dispose());
+  return {uri, ratio};
+}
+
+/** Owns the burst. However the picker closes, all that wasn't kept is released. */
+export function useBurst() {
+  const device = useDevice();
+  const {shots} = useStores();
+  const navigation = useNavigation();
+  const [captures] = useState(() => shots.getState().burst ?? []);
+  // In the captures' order. Null stands for one that couldn't be drawn.
+  const [thumbnails, setThumbnails] = useState<(BurstThumbnail | null)[]>([]);
+  const kept = useRef<Capture>(null);
+
+  useEffect(() => {
+    let open = true;
+    // One at a time: four decoded stills would not fit a phone's memory.
+    async function drawAll() {
+      for (const capture of captures) {
+        if (open) {
+          const next = await drawThumbnail(device, capture).catch(() => null);
+          setThumbnails(drawn => [...drawn, next]);
+        }
+      }
+    }
+    const drawing = drawAll();
+    return () => {
+      open = false;
+      shots.setState(({burst}) => ({burst: burst === captures ? null : burst}));
+      drawing.then(() =>
+        captures
+          .filter(capture => capture !== kept.current)
+          .forEach(capture => releaseCapture(capture, device.tempFiles)),
+      );
+    };
+  }, [captures, device, shots]);
+
+  // The picker still takes presses while it fades out.
+  return {
+    captures,
+    thumbnails,
+    keep(review: Capture): void {
+      if (navigation.isFocused()) {
+        kept.current = review;
+        shots.setState({review});
+        navigation.dispatch(StackActions.replace('Review'));
+      }
+    },
+    cancel(): void {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  };
+}
