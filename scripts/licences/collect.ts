@@ -7,9 +7,14 @@ interface Manifest {
   name: string;
   version: string;
   license: string;
+  /** Old packages have this in place of `license`. */
+  licenses: {type: string}[];
   author?: string | {name: string};
   dependencies: Record<string, string>;
 }
+
+/** Metro puts these in front of every bundle, outside its graph. */
+const PRELUDE = ['metro-runtime', '@react-native/js-polyfills'];
 
 const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 const manifestOf = (folder: string): Manifest =>
@@ -19,7 +24,8 @@ function packageWork(folder: string): Work {
   const {
     name,
     version,
-    license,
+    licenses,
+    license = licenses[0].type,
     author = `the ${name} authors`,
   } = manifestOf(folder);
   const files = readdirSync(folder)
@@ -43,8 +49,8 @@ function packageWork(folder: string): Work {
 
 function libraryWorks(bundledFolders: string[]): Work[] {
   // A dependency's native code is linked even when none of its script is bundled.
-  const direct = Object.keys(manifestOf('.').dependencies).map(name =>
-    join('node_modules', name),
+  const direct = [...Object.keys(manifestOf('.').dependencies), ...PRELUDE].map(
+    name => join('node_modules', name),
   );
   const works = [...new Set([...direct, ...bundledFolders])].map(packageWork);
   const byId = new Map(

@@ -16,6 +16,8 @@ export interface NoticesState {
   current: Notice | null;
   show(text: string, action?: NoticeAction): void;
   dismiss(): void;
+  /** Dismisses this notice, unless another has taken its place. */
+  retire(id: number): void;
 }
 
 export function createNoticesStore() {
@@ -24,5 +26,7 @@ export function createNoticesStore() {
     current: null,
     show: (text, action) => set({current: {id: ++shown, text, action}}),
     dismiss: () => set({current: null}),
+    retire: id =>
+      set(({current}) => ({current: current?.id === id ? null : current})),
   }));
 }

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useNotices} from '../../hooks/useStores';
-import {onInk, radius, touchTarget} from '../../theme/tokens';
+import {onInk, radius, space, touchTarget} from '../../theme/tokens';
 
 const READING_MS = 4000;
 const DECIDING_MS = 10000;
@@ -13,6 +13,7 @@ export function NoticeBar() {
   const focused = useIsFocused();
   const notice = useNotices(notices => (focused ? notices.current : null));
   const dismiss = useNotices(notices => notices.dismiss);
+  const retire = useNotices(notices => notices.retire);
 
   useEffect(() => {
     // The snackbar is a live region, which iOS does not have.
@@ -20,6 +21,12 @@ export function NoticeBar() {
       AccessibilityInfo.announceForAccessibility(notice.text);
     }
   }, [notice]);
+
+  // A notice that was seen does not follow the user to the next screen.
+  useEffect(
+    () => (notice ? () => retire(notice.id) : undefined),
+    [notice, retire],
+  );
 
   if (!notice) {
     return null;
@@ -44,6 +51,7 @@ export function NoticeBar() {
 const styles = StyleSheet.create({
   wrapper: {paddingBottom: 0},
   bar: {
+    marginHorizontal: space.m,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: onInk.hairline,

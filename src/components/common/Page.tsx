@@ -32,7 +32,7 @@ export function Page({header, footer, children}: PageProps) {
         >
           {children}
         </ScrollView>
-        <NoticeBar />
+        {aboveDock && <NoticeBar />}
       </View>
       {footer && (
         <View style={[styles.column, styles.footer, foot]}>{footer}</View>

@@ -6,7 +6,7 @@ import {onPaper, radius, space} from '../../theme/tokens';
 import {AppText} from './AppText';
 import {SamplePicture} from './SamplePicture';
 
-const PICTURE_WIDTH = 1080;
+const PICTURE_WIDTH = 900;
 const FILLET = radius.card;
 
 interface PageBannerProps {
@@ -14,10 +14,11 @@ interface PageBannerProps {
   styleId: StyleId;
   /** Takes the height that a short page leaves free. */
   grows?: boolean;
+  focus?: number;
 }
 
 /** The title sits in a notch of paper, so it is legible whatever is drawn. */
-export function PageBanner({title, styleId, grows}: PageBannerProps) {
+export function PageBanner({title, styleId, grows, focus}: PageBannerProps) {
   const recipes = useMemo(
     () => [sampleRecipe(styleId, {noise: 0.3})],
     [styleId],
@@ -25,7 +26,7 @@ export function PageBanner({title, styleId, grows}: PageBannerProps) {
   const [uri] = useSamplePictures(recipes, PICTURE_WIDTH);
   return (
     <View style={[styles.banner, grows && styles.growing]}>
-      <SamplePicture uri={uri} style={styles.picture} />
+      <SamplePicture uri={uri} focus={focus} style={styles.picture} />
       <Fillet />
       <View style={styles.foot}>
         <View style={styles.notch}>
@@ -49,7 +50,7 @@ function Fillet() {
 }
 
 const styles = StyleSheet.create({
-  banner: {minHeight: 176, justifyContent: 'flex-end'},
+  banner: {minHeight: 188, justifyContent: 'flex-end'},
   growing: {flexGrow: 1},
   picture: {...StyleSheet.absoluteFill, borderRadius: radius.banner},
   foot: {
@@ -65,7 +66,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: FILLET,
     backgroundColor: onPaper.ground,
   },
-  fillet: {width: FILLET, height: FILLET, overflow: 'hidden'},
+  fillet: {
+    width: FILLET,
+    height: FILLET,
+    overflow: 'hidden',
+    // Overlaps the notch, so that rounding leaves no seam.
+    marginLeft: -0.5,
+    marginBottom: -0.5,
+  },
   filletRing: {
     position: 'absolute',
     left: -FILLET,

@@ -32,6 +32,8 @@ export function RadioGroup<Value extends string>({
     backgroundColor: palette.accentTint,
     borderColor: palette.accentText,
   };
+  // Near-equal shares of the row, which large text may still outgrow and wrap.
+  const share = {minWidth: `${104 / options.length - 4}%`} as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <FieldLabel label={label} description={description} />
@@ -44,7 +46,7 @@ export function RadioGroup<Value extends string>({
               role="radio"
               aria-checked={checked}
               onPress={() => onChange(option.value)}
-              style={[styles.option, checked ? chosen : plain]}
+              style={[styles.option, share, checked ? chosen : plain]}
             >
               <AppText variant="label" tone={checked ? 'accent' : 'text'}>
                 {option.label}

@@ -7,10 +7,12 @@ interface SamplePictureProps {
   uri: string | undefined;
   /** Gives the size, so that nothing moves when the picture arrives. */
   style: StyleProp<ViewStyle>;
+  /** Which part a wide frame shows, from the scene's top (0) to its foot (100). */
+  focus?: number;
 }
 
 /** An illustration. The words beside it say the same to screen readers. */
-export function SamplePicture({uri, style}: SamplePictureProps) {
+export function SamplePicture({uri, style, focus = 15}: SamplePictureProps) {
   const opacity = useSharedValue(0);
   return (
     <View aria-hidden style={[styles.frame, style]}>
@@ -19,7 +21,14 @@ export function SamplePicture({uri, style}: SamplePictureProps) {
           source={{uri}}
           fadeDuration={0}
           onLoad={() => opacity.set(withTiming(1, {duration: motion.settleMs}))}
-          style={[StyleSheet.absoluteFill, {opacity}]}
+          style={[
+            styles.picture,
+            {
+              opacity,
+              top: `${focus}%`,
+              transform: [{translateY: `${-focus}%`}],
+            },
+          ]}
         />
       )}
     </View>
@@ -28,4 +37,10 @@ export function SamplePicture({uri, style}: SamplePictureProps) {
 
 const styles = StyleSheet.create({
   frame: {overflow: 'hidden', backgroundColor: onPaper.hairline},
+  picture: {
+    position: 'absolute',
+    width: '100%',
+    minHeight: '100%',
+    aspectRatio: 3 / 4,
+  },
 });

@@ -19,12 +19,12 @@ export function PictureCard() {
         field="strength"
         values={STRENGTHS}
         label="Effect strength"
-        description="How hard the picture reacts. The meters read the same."
+        description="How hard the picture reacts to it."
       />
       <SettingSwitch
         field="watermark"
         label="Watermark"
-        description="A small “Glitch Camera” in the photo's corner."
+        description="A small name in the photo's corner."
       />
       {soundOff && <MicrophoneRow />}
     </Card>

@@ -1,0 +1,46 @@
+import {Skia} from '@shopify/react-native-skia';
+import {screen} from '@testing-library/react-native';
+import {STYLES} from '../../src/glitchEngine/styles';
+import {createFakeDevice} from '../support/fakeDevice';
+import {meanDifference, readRgba} from '../support/pixels';
+import {press, renderApp} from '../support/renderApp';
+
+async function openGuide(device) {
+  await renderApp(device);
+  await press('Guide', 'tab');
+}
+
+function pixelsOf(caption) {
+  const {uri} = screen.getByLabelText(`Example: ${caption}`).findByType('Image')
+    .props.source;
+  const data = Skia.Data.fromBase64(uri.split(',')[1]);
+  return readRgba(Skia.Image.MakeImageFromEncoded(data));
+}
+
+test('each control has a picture of little against much', async () => {
+  await openGuide();
+  for (const [name, little, much] of [
+    ['Noise', 'Quiet', 'Loud'],
+    ['Light', 'Dim', 'Bright'],
+    ['Motion', 'Still', 'Moving'],
+  ]) {
+    expect(screen.getByRole('heading', {name})).toBeVisible();
+    expect(meanDifference(pixelsOf(little), pixelsOf(much))).toBeGreaterThan(4);
+  }
+});
+
+test("each style's line speaks of all three controls", async () => {
+  await openGuide();
+  for (const {name, guide} of Object.values(STYLES)) {
+    expect(screen.root).toHaveTextContent(name + guide, {exact: false});
+    for (const control of [/noise/i, /light/i, /motion/i]) {
+      expect(guide).toMatch(control);
+    }
+  }
+});
+
+test('it explains that noise is relative, also when no picture can be drawn', async () => {
+  const device = createFakeDevice();
+  await openGuide({...device, gpu: {...device.gpu, makeSurface: () => null}});
+  expect(screen.getByText(/against the last ten seconds/)).toBeVisible();
+});
