@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GlitchCamera</string>
+    <string name="app_name">Glitch Camera</string>
 </resources>
