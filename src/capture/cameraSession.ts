@@ -33,8 +33,7 @@ export function createCameraSession(
     }
   }
 
-  const {tempFiles} = device;
-  const parts = {senses, liveView, tempFiles, preferences, buzz};
+  const parts = {device, senses, liveView, preferences, buzz};
   const shutter = createShutter(parts, listener);
   const autoShot = createAutoTrigger(parts, shutter);
 

@@ -1,8 +1,8 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {createStore} from 'zustand';
 import {controlsOf, cuesOf} from '../ambient/ambient';
+import type {ControlState} from '../ambient/controls';
 import type {ContextCues} from '../ambient/cues';
-import type {Sound} from '../ambient/hearing';
 import type {Device} from '../device/device';
 import {advanceClock} from '../glitchEngine/clock';
 import {nudgesFrom} from '../glitchEngine/nudges';
@@ -52,8 +52,12 @@ export function createLiveView(
     return cuesOf(senses.store.getState(), facing, new Date());
   }
 
-  function recipeFor(look: Look, cues: ContextCues, sound?: Sound): Recipe {
-    const controls = {...controlsOf(senses.store.getState()), ...sound};
+  function recipeFor(
+    look: Look,
+    cues: ContextCues,
+    exact?: Partial<ControlState>,
+  ): Recipe {
+    const controls = {...controlsOf(senses.store.getState()), ...exact};
     return {...look, seed, clock, controls, nudges: nudgesFrom(cues)};
   }
 
@@ -80,10 +84,10 @@ export function createLiveView(
     copyScene: viewfinder.copyScene,
     recipe: () => recipeFor(preferences().look, readCues()),
 
-    /** Uses up the seed. `sound` takes the place of the smoothed readings. */
-    takeMoment(look: Look, sound?: Sound): Moment {
+    /** Uses up the seed. `exact` readings take the place of smoothed ones. */
+    takeMoment(look: Look, exact?: Partial<ControlState>): Moment {
       const cues = readCues();
-      const recipe = recipeFor(look, cues, sound);
+      const recipe = recipeFor(look, cues, exact);
       seed = drawSeed(device.randomBits(), cues);
       const id = photoId(recipe.seed, cues.timestamp);
       return {id, recipe, cues, trail: viewfinder.copyTrail()};

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand';
 import type {Sound} from '../ambient/hearing';
-import type {TempFiles} from '../device/files';
+import type {Device} from '../device/device';
 import type {HapticCue} from '../device/handset';
 import {takeBurst} from './burst';
 import type {Capture, Trigger} from './capture';
@@ -8,6 +8,7 @@ import type {LiveView} from './liveView';
 import type {Look, Preferences} from './preferences';
 import type {Senses} from './senses';
 import {IDLE, nextShotFlow, type ShotEvent, type ShotFlow} from './shotFlow';
+import {readStillLight} from './stillLight';
 
 /** The listener owns the captures that it is given. */
 export interface ShotListener {
@@ -17,9 +18,9 @@ export interface ShotListener {
 }
 
 export interface ShutterParts {
+  device: Device;
   senses: Senses;
   liveView: LiveView;
-  tempFiles: TempFiles;
   preferences(): Preferences;
   buzz(cue: HapticCue): void;
 }
@@ -27,7 +28,7 @@ export interface ShutterParts {
 export type Shutter = ReturnType<typeof createShutter>;
 
 export function createShutter(
-  {senses, liveView, tempFiles, preferences, buzz}: ShutterParts,
+  {device, senses, liveView, preferences, buzz}: ShutterParts,
   listener: ShotListener,
 ) {
   const {lens} = liveView;
@@ -37,12 +38,19 @@ export function createShutter(
     store.setState(flow => nextShotFlow(flow, event), true);
   }
 
+  /** For a trigger that came before any frame, when the light was unknown. */
+  async function momentAfter(uri: string, look: Look, sound?: Sound) {
+    const ofStill =
+      lens.store.getState().status === 'stillsOnly' &&
+      // Review says what is wrong with a still that can't be read.
+      (await readStillLight(device, uri).catch(() => null));
+    return liveView.takeMoment(look, {...sound, ...ofStill});
+  }
+
   async function takeOne(trigger: Trigger, look: Look, sound?: Sound) {
     const {sight, posture} = senses.store.getState();
     const largestStill = lens.store.getState().largestStills;
-    const takeMoment = () => liveView.takeMoment(look, sound);
-    // Before the first frame the light is unknown, so it is read afterwards.
-    const atTrigger = sight.latest && takeMoment();
+    const atTrigger = sight.latest && liveView.takeMoment(look, sound);
     // Some phones must click, at any time until the still arrives.
     const uncoverEars = senses.coverEars();
     try {
@@ -50,7 +58,7 @@ export function createShutter(
       send({type: 'stillAsked'});
       buzz('shutter');
       const originalUri = await still;
-      const moment = atTrigger ?? takeMoment();
+      const moment = atTrigger ?? (await momentAfter(originalUri, look, sound));
       return {...moment, originalUri, largestStill, trigger};
     } catch (error) {
       atTrigger?.trail?.dispose();
@@ -64,7 +72,9 @@ export function createShutter(
     const {look} = preferences();
     const next = () => takeOne(trigger, look, sound);
     await lens.settled();
-    return trigger === 'burst' ? takeBurst(next, tempFiles) : [await next()];
+    return trigger === 'burst'
+      ? takeBurst(next, device.tempFiles)
+      : [await next()];
   }
 
   function handOver(captures: Capture[]): void {
