@@ -15,3 +15,13 @@ export interface ExportPrefs {
   layout: Layout;
   contextLine: boolean;
 }
+
+/** `megapixels` caps the whole file, strip and margin included. */
+export const QUALITY_LEVELS: Record<
+  Quality,
+  {megapixels: number; jpegQuality: number}
+> = {
+  standard: {megapixels: 4, jpegQuality: 85},
+  high: {megapixels: 12, jpegQuality: 92},
+  maximum: {megapixels: 24, jpegQuality: 97},
+};

@@ -1,5 +1,88 @@
-import {View} from 'react-native';
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import type {Capture} from '../capture/capture';
+import {ConfirmDialog} from '../components/common/ConfirmDialog';
+import {Ground} from '../components/common/Ground';
+import {ExportOptions} from '../components/review/ExportOptions';
+import {FileLine} from '../components/review/FileLine';
+import {RestyleRow} from '../components/review/RestyleRow';
+import {ReviewActions} from '../components/review/ReviewActions';
+import {ShotHeader} from '../components/review/ShotHeader';
+import {Stage} from '../components/review/Stage';
+import type {Size} from '../glitchEngine/geometry';
+import {useLeaving} from '../hooks/review/useLeaving';
+import {useRestyling} from '../hooks/review/useRestyling';
+import {useReview} from '../hooks/review/useReview';
+import {useSending} from '../hooks/review/useSending';
+import {useShots} from '../hooks/useStores';
+import {onInk, space} from '../theme/tokens';
+
+interface ReviewProps {
+  taken: Capture;
+}
+
+function Review({taken}: ReviewProps) {
+  const [stage, setStage] = useState<Size | null>(null);
+  const restyling = useRestyling(taken);
+  const {session, order, pictures, progress, retry} = useReview(
+    taken,
+    restyling.shown,
+    stage,
+  );
+  const send = useSending(session, order);
+  const leaving = useLeaving(session);
+  const {source, thumbnails, fault} = pictures;
+  return (
+    <Ground tone="ink" onAccessibilityEscape={leaving.goBack}>
+      <ShotHeader capture={restyling.shown} />
+      <Stage
+        pictures={pictures}
+        size={stage}
+        onSize={setStage}
+        onRetry={retry}
+      />
+      <FileLine
+        source={source}
+        prefs={order.prefs}
+        sendingTo={progress.sendingTo}
+      />
+      <ScrollView
+        indicatorStyle="white"
+        style={styles.options}
+        contentContainerStyle={styles.optionsContent}
+      >
+        <RestyleRow restyling={restyling} thumbnails={thumbnails} />
+        <ExportOptions source={source} largestStill={taken.largestStill} />
+      </ScrollView>
+      <ReviewActions
+        progress={progress}
+        unreadable={!source && fault !== null}
+        onSend={send}
+        onLeave={leaving.leave}
+      />
+      <ConfirmDialog
+        visible={leaving.asking}
+        title="Discard this photo?"
+        message="It hasn't been saved or shared."
+        confirmLabel="Discard photo"
+        onConfirm={leaving.leave}
+        onCancel={leaving.stay}
+      />
+    </Ground>
+  );
+}
 
 export function ReviewScreen() {
-  return <View />;
+  const taken = useShots(shots => shots.review);
+  return taken && <Review key={taken.originalUri} taken={taken} />;
 }
+
+const styles = StyleSheet.create({
+  options: {
+    flexGrow: 0,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: onInk.raised,
+  },
+  optionsContent: {paddingTop: space.m, paddingBottom: space.l},
+});
