@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {onPaper} from '../src/theme/tokens';
 import {browserDevice} from './device/browserDevice';
+import {Panel} from './panel/Panel';
 import {standIns} from './standIns';
 import {driveAppState} from './world/foreground';
 
@@ -12,10 +13,7 @@ for (const [role, colour] of Object.entries(onPaper)) {
   document.body.style.setProperty(`--${role}`, colour);
 }
 
-createRoot(document.getElementById('page')!).render(
-  <div className="desk">
-    <main className="phone">
-      <App device={browserDevice} />
-    </main>
-  </div>,
+createRoot(document.getElementById('phone')!).render(
+  <App device={browserDevice} />,
 );
+createRoot(document.getElementById('panel')!).render(<Panel />);

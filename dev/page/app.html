@@ -10,7 +10,8 @@
     <script defer id="bundle" src="/dev/index.bundle?platform=web"></script>
   </head>
   <body>
-    <div id="page">
+    <aside id="panel" aria-label="Pretend phone"></aside>
+    <div id="phone">
       <p class="waiting">
         Building Glitch Camera. The first time is the slowest.
       </p>

@@ -13,7 +13,7 @@ interface View {
 }
 
 /** The two last used: one for the frames and one for the stills. */
-let backdrops: {key: string; image: ImageBitmap}[] = [];
+let backdrops: {key: string; canvas: HTMLCanvasElement}[] = [];
 
 function framed(
   pen: Pen,
@@ -24,22 +24,23 @@ function framed(
   placed(pen, [(width - side) / 2, (height - side) / 2], side / SIDE, draw);
 }
 
-function renderBackdrop(view: View): ImageBitmap {
-  const canvas = new OffscreenCanvas(view.size.width, view.size.height);
+function renderBackdrop(view: View): HTMLCanvasElement {
+  // An OffscreenCanvas would leave the edges of clips jagged.
+  const canvas = Object.assign(document.createElement('canvas'), view.size);
   const pen = canvas.getContext('2d', {alpha: false})!;
   framed(pen, view, () => drawLandscape(pen));
-  return canvas.transferToImageBitmap();
+  return canvas;
 }
 
-function backdropFor(view: View): ImageBitmap {
+function backdropFor(view: View): HTMLCanvasElement {
   const key = [view.size.width, view.size.height, view.zoom].join();
   const backdrop = backdrops.find(each => each.key === key) ?? {
     key,
-    image: renderBackdrop(view),
+    canvas: renderBackdrop(view),
   };
   backdrops = [...new Set([backdrop, ...backdrops])];
-  backdrops.splice(2).forEach(({image}) => image.close());
-  return backdrop.image;
+  backdrops.splice(2).forEach(({canvas}) => (canvas.width = 0));
+  return backdrop.canvas;
 }
 
 /** A balloon over a mountain lake at sunset, `seconds` into its flight. */

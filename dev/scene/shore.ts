@@ -104,5 +104,5 @@ export function drawShore(pen: Pen): void {
   street(6, 296, 520, 23);
   placed(pen, [556, WATERLINE - 4], 1, () => drawBellTower(pen));
   street(9, 280, 630, 4);
-  box(pen, '#2b2f52', [0, WATERLINE - 4], 700, 4);
+  box(pen, '#2b2f52', [0, WATERLINE - 4], 694, 4);
 }

@@ -23,7 +23,7 @@ type Cloud = [
 ];
 
 const CLOUDS: Cloud[] = [
-  [[1010, 214], 330, 56, '#e9aab4', '#4a74ae'],
+  [[1010, 214], 330, 56, '#e9aab4', '#6a76b4'],
   [[150, 352], 430, 128, '#f9bdb0', '#8b84bc'],
   [[300, 392], 400, 84, '#ffdcbc', '#c995b6'],
   [[1120, 452], 380, 130, '#ffd0b0', '#cf8fac'],
@@ -55,20 +55,20 @@ function drawCloud(
       radius,
     };
   }).sort((one, other) => one.down - other.down);
-  const shadow = fade(pen, y - height * 1.7, y, light, shade, shade);
+
   within(pen, `M${x - width} 0h${2 * width}V${y}h${-2 * width}z`, () => {
-    oval(pen, shadow, [x, y], width * 0.28, height * 0.6);
+    oval(pen, shade, [x, y], width * 0.28, height * 0.6);
     for (const {across, down, radius} of puffs) {
-      oval(pen, light, [across, down], radius);
+      const lit: Point = [across - away * radius * 0.45, down - radius];
       oval(
         pen,
-        shadow,
-        [across + away * radius * 0.08, down + radius * 0.17],
-        radius * 0.96,
+        glow(pen, lit, radius * 1.35, light, shade),
+        [across, down],
+        radius,
       );
     }
   });
-  oval(pen, fade(pen, y - 4, y + 5, shade, light), [x, y], width * 0.58, 5);
+  oval(pen, fade(pen, y - 4, y + 5, shade, light), [x, y], width * 0.56, 4);
 }
 
 export function drawSky(pen: Pen): void {

@@ -11,16 +11,16 @@ export const test = base.extend({
   webcam: [null, {option: true, scope: 'worker'}],
 
   launchOptions: [
-    async ({launchOptions, webcam}, use) => {
+    async ({launchOptions, webcam}, provide) => {
       if (!webcam) {
-        return use(launchOptions);
+        return provide(launchOptions);
       }
       const folder = await mkdtemp(path.join(tmpdir(), 'glitch-camera-'));
       const video = path.join(folder, 'camera.y4m');
       const sound = path.join(folder, 'microphone.wav');
       await writeFile(video, webcam.y4m);
       await writeFile(sound, webcam.wav);
-      await use({
+      await provide({
         ...launchOptions,
         args: [
           '--use-fake-ui-for-media-stream',
@@ -36,7 +36,7 @@ export const test = base.extend({
 
   /** Console errors, uncaught errors and requests off the origin. Any one fails the test. */
   faults: [
-    async ({page, baseURL}, use) => {
+    async ({page, baseURL}, provide) => {
       const faults = [];
       const {host} = new URL(baseURL);
       const isForeign = url => url.host !== host;
@@ -56,11 +56,11 @@ export const test = base.extend({
           faults.push(`Socket to ${socket.url()}`);
         }
       });
-      await use(faults);
+      await provide(faults);
       expect(faults).toEqual([]);
     },
     {auto: true},
   ],
 
-  app: ({page}, use) => use(driveApp(page)),
+  app: ({page}, provide) => provide(driveApp(page)),
 });
