@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import type {Capture} from '../capture/capture';
 import {ConfirmDialog} from '../components/common/ConfirmDialog';
 import {Ground} from '../components/common/Ground';
 import {ExportOptions} from '../components/review/ExportOptions';
 import {FileLine} from '../components/review/FileLine';
+import {OptionsPane} from '../components/review/OptionsPane';
 import {RestyleRow} from '../components/review/RestyleRow';
 import {ReviewActions} from '../components/review/ReviewActions';
 import {ShotHeader} from '../components/review/ShotHeader';
@@ -15,7 +15,6 @@ import {useRestyling} from '../hooks/review/useRestyling';
 import {useReview} from '../hooks/review/useReview';
 import {useSending} from '../hooks/review/useSending';
 import {useShots} from '../hooks/useStores';
-import {onInk, space} from '../theme/tokens';
 
 interface ReviewProps {
   taken: Capture;
@@ -46,14 +45,10 @@ function Review({taken}: ReviewProps) {
         prefs={order.prefs}
         sendingTo={progress.sendingTo}
       />
-      <ScrollView
-        indicatorStyle="white"
-        style={styles.options}
-        contentContainerStyle={styles.optionsContent}
-      >
+      <OptionsPane>
         <RestyleRow restyling={restyling} thumbnails={thumbnails} />
         <ExportOptions source={source} largestStill={taken.largestStill} />
-      </ScrollView>
+      </OptionsPane>
       <ReviewActions
         progress={progress}
         unreadable={!source && fault !== null}
@@ -76,13 +71,3 @@ export function ReviewScreen() {
   const taken = useShots(shots => shots.review);
   return taken && <Review key={taken.originalUri} taken={taken} />;
 }
-
-const styles = StyleSheet.create({
-  options: {
-    flexGrow: 0,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: onInk.raised,
-  },
-  optionsContent: {paddingTop: space.m, paddingBottom: space.l},
-});

@@ -37,7 +37,10 @@ export function ComparablePhoto({preview, stage}: ComparablePhotoProps) {
       onAccessibilityAction={() => setComparing(!comparing)}
       onPressIn={() => setComparing(true)}
       onPressOut={() => setComparing(false)}
-      style={{width: preview.width * scale, height: preview.height * scale}}
+      style={[
+        styles.photo,
+        {width: preview.width * scale, height: preview.height * scale},
+      ]}
     >
       <View style={[StyleSheet.absoluteFill, styles.print]}>
         <SteadyImage uri={preview.processedUri} />
@@ -59,6 +62,8 @@ export function ComparablePhoto({preview, stage}: ComparablePhotoProps) {
 }
 
 const styles = StyleSheet.create({
+  // It takes its size from the stage, so it must not prop the stage open.
+  photo: {position: 'absolute'},
   // The outline marks where a dark print ends on the dark ground.
   print: {pointerEvents: 'none', boxShadow: `0 0 0 1px ${onInk.hairline}`},
   tag: {

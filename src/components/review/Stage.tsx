@@ -6,7 +6,6 @@ import {onInk, space} from '../../theme/tokens';
 import {ActionButton} from '../common/ActionButton';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
-import {NoticeBar} from '../common/NoticeBar';
 import {ComparablePhoto} from './ComparablePhoto';
 import {MAX_FIXED_TEXT_SCALE} from './layout';
 
@@ -48,7 +47,6 @@ export function Stage({pictures, size, onSize, onRetry}: StageProps) {
           />
         </>
       )}
-      <NoticeBar />
     </View>
   );
 }
