@@ -29,7 +29,8 @@ export function paintZoomed(
   );
 }
 
-const FRAME_LONG_SIDE = 960;
+/** More than the viewfinder can show on this screen would only cost time. */
+const FRAME_LONG_SIDE = devicePixelRatio > 1 ? 960 : 640;
 
 /** Frames have the still's shape, and are never larger. */
 export function frameSize({width, height}: Size): Size {

@@ -26,7 +26,7 @@ function drawGulls(pen: Pen, seconds: number): void {
   along(5, (share, index) => {
     const x = ((420 + 85 * seconds - 52 * index) % (SIDE + 100)) - 50;
     const y =
-      452 + (index % 2 ? -13 : 9) * index + 9 * Math.sin(seconds + index);
+      446 + (index % 2 ? -13 : 9) * index + 9 * Math.sin(seconds + index);
     const tip = -7 - 13 * Math.cos(6 * seconds + 1.3 * index);
     placed(pen, [x, y], 1 - 0.4 * share, () =>
       fill(
@@ -48,7 +48,7 @@ export function drawFlight(pen: Pen, seconds: number): void {
   );
   placed(
     pen,
-    [574 + 72 * Math.sin(seconds / 1.9), 272 - 26 * Math.sin(seconds / 1.3)],
+    [574 + 72 * Math.sin(seconds / 1.9), 344 - 14 * Math.sin(seconds / 1.3)],
     1,
     () => drawBigBalloon(pen),
   );

@@ -27,7 +27,7 @@ export function drawLandscape(pen: Pen): void {
       '#1c4a7c',
     ]),
   );
-  placed(pen, [716, 612], 0.09, () =>
+  placed(pen, [292, 190], 0.11, () =>
     drawBalloon(pen, ['#c42f62', '#ffd9b0', '#c42f62']),
   );
   drawMeadow(pen);
