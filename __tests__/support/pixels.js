@@ -3,6 +3,8 @@ import {NEUTRAL_CONTROLS} from '../../src/ambient/controls';
 import {seeded} from '../../src/glitchEngine/drive';
 import {NO_NUDGES} from '../../src/glitchEngine/nudges';
 
+export {meanDifference} from '../../dev/render/measures';
+
 export const testGpu = {
   makeSurface: (width, height) => {
     'worklet';
@@ -71,18 +73,6 @@ export function makePhoto(width = 120, height = 160) {
 
 export function readRgba(image) {
   return image.readPixels(0, 0, rgbaInfo(image.width(), image.height()));
-}
-
-/** In 8-bit steps, over the colour channels of two RGBA arrays. */
-export function meanDifference(a, b) {
-  if (a.length !== b.length) {
-    throw new Error('The pictures differ in size');
-  }
-  let sum = 0;
-  for (let at = 0; at < a.length; at++) {
-    sum += at % 4 === 3 ? 0 : Math.abs(a[at] - b[at]);
-  }
-  return sum / (a.length * 0.75);
 }
 
 /** Takes any of a recipe's fields and of its controls, side by side. */

@@ -19,6 +19,12 @@ half4 main(float2 xy) {
                  source.eval(high) + source.eval(float2(high.x, low.y)));
 }`;
 
+/** The last two steps are equal, as a last step near 1 would blur. */
+function stepToward(target: number, from: number): number {
+  'worklet';
+  return Math.ceil(from / Math.min(MAX_STEP, Math.sqrt(from / target)));
+}
+
 function drawStep(canvas: SkCanvas, image: SkImage, size: Size): void {
   'worklet';
   withDisposal(own =>
@@ -49,8 +55,8 @@ export function drawAveraged(
     ) {
       const larger = source;
       const next = {
-        width: Math.max(size.width, Math.ceil(larger.width() / MAX_STEP)),
-        height: Math.max(size.height, Math.ceil(larger.height() / MAX_STEP)),
+        width: stepToward(size.width, larger.width()),
+        height: stepToward(size.height, larger.height()),
       };
       source = own(
         renderScratch(gpu, 'average', next, on => drawStep(on, larger, next)),

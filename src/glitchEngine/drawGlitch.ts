@@ -11,7 +11,7 @@ import {driveFor} from './drive';
 import {sizeOf, withShortSide} from './geometry';
 import type {Recipe} from './recipe';
 import {preludeUniforms} from './shader/prelude';
-import {buildProgram, SOFT_SIDE} from './shader/program';
+import {buildProgram} from './shader/program';
 import {imageShader, shadeCanvas} from './shading';
 import {STYLE_IDS} from './styleIds';
 import {STYLES} from './styles';
@@ -49,8 +49,8 @@ export function drawGlitch(
 
   withDisposal(own => {
     const inputs = [own(imageShader(photo))];
-    if (program.readsSoft) {
-      const softSize = withShortSide(size, SOFT_SIDE);
+    if (program.softSide) {
+      const softSize = withShortSide(size, program.softSide);
       const soft = renderScratch(gpu, 'soft', softSize, on =>
         drawAveraged(on, gpu, photo, softSize),
       );

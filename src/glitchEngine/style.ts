@@ -9,11 +9,10 @@ export interface Layer {
   /** Whether reads blend between cells. */
   smooth: boolean;
   /**
-   * How far it may look into the photo. Later passes read it by offset, with
-   * what is left of their own reach. A layer with none is pure pattern, and is
-   * read by position.
+   * One that reads the photo is itself read in place, as `name()`, so that
+   * offsets never add up. Pure pattern is read anywhere, as `name(p)`.
    */
-  reach?: number;
+  readsPhoto: boolean;
   /** Defines `float4 fill(float2 p)`. Each channel keeps 8 bits from 0 to 1. */
   shader: string;
 }
@@ -26,8 +25,8 @@ export interface GlitchStyle {
   guide: string;
   /** For a style that recolours: even steps from dark to bright. */
   palette?: readonly string[];
-  /** Whether it reads a small, averaged photo through `soft(offset)`. */
-  readsSoft?: boolean;
+  /** Short side of the averaged photo that it reads through `soft(offset)`. */
+  softSide?: number;
   /** SkSL for all of its passes: constants, functions and `uniforms`' names. */
   common?: string;
   /** A worklet, for what is the same all over one picture. */
@@ -39,8 +38,7 @@ export interface GlitchStyle {
    *
    * - `float2 bend(float2 p)`: the offset to where this pixel is taken from.
    * - `float3 shade(float2 p, float2 offset, float3 seen)`: its colour.
-   * - `float4 afterimage(float2 p, float3 earlier, float3 seen)`: the trail's
-   *   colour, and in alpha its weight.
+   * - `float4 afterimage(float3 earlier)`: the trail's colour and weight.
    */
   shader: string;
 }

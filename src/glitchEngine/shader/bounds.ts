@@ -13,8 +13,7 @@ float2 within(float2 offset, float limit) {
  * stops a few degrees short of it, and lets go as the original turns grey.
  */
 export const HOLD_HUE = `
-float3 holdColour(float3 styled, float3 original) {
-  float3 colour = saturate(styled);
+float3 holdColour(float3 colour, float3 original) {
   float3 tint = colour - dot(colour, float3(1.0 / 3));
   float3 home = original - dot(original, float3(1.0 / 3));
   float power = dot(home, home) + 1e-6;
@@ -35,8 +34,8 @@ export function holdToPalette(palette: readonly string[]): string {
       `(${stop} - ${skslColour(palette[index])}) * saturate(along - ${index})`,
   );
   return `
-float3 holdColour(float3 styled, float3 original) {
-  float along = styled.x * ${rest.length};
+float3 holdColour(float3 colour, float3 original) {
+  float along = colour.x * ${rest.length};
   return ${[first, ...ramps].join(' + ')};
 }`;
 }
@@ -49,14 +48,14 @@ uniform float2 trailScale;
 half4 main(float2 xy) {
   here = xy * pixel;
   float2 offset = within(bend(here), reach);
-  float3 seen = toned(photoMap.eval(xy + offset / pixel));
-  float3 colour = holdColour(shade(here, offset, seen), seen);
-  float4 trail = trailMap.eval((here + offset) * trailScale);
-  if (trail.a > 0) {
-    float3 earlier = toned(trail / trail.a);
-    float4 ghost = afterimage(here, earlier, seen);
-    float opacity = ${MAX_TRAIL_OPACITY} * saturate(ghost.a * trail.a);
-    colour = mix(colour, holdColour(ghost.rgb, earlier), opacity);
-  }
-  return half4(colour, 1);
+  float2 source = here + offset;
+  float3 seen = toned(photoMap.eval(source * pixels));
+  float3 colour = saturate(shade(here, offset, seen));
+
+  float4 trail = trailMap.eval(source * trailScale);
+  float3 earlier = toned(trail * (1 / max(trail.a, 0.001)));
+  float4 ghost = afterimage(earlier);
+  float opacity = ${MAX_TRAIL_OPACITY} * saturate(ghost.a * trail.a);
+  return half4(holdColour(mix(colour, saturate(ghost.rgb), opacity),
+                          mix(seen, earlier, opacity)), 1);
 }`;

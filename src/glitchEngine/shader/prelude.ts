@@ -9,6 +9,7 @@ import {MAX_DISPLACEMENT} from './bounds';
 export const PRELUDE = `
 uniform float2 frame;  // the photo's size
 uniform float pixel;   // one output pixel
+uniform float pixels;  // its inverse
 uniform float reach;   // the furthest that a read may go
 uniform float noise;   // 0 to about 1, after the strength's curve
 uniform float light;
@@ -56,7 +57,7 @@ float drift(float2 at) {
 
 // Fades out detail whose pitch is too few pixels to draw without moiré.
 float resolved(float pitch) {
-  return saturate(pitch / pixel - 2);
+  return saturate(pitch * pixels - 2);
 }
 `;
 
@@ -68,6 +69,7 @@ export function preludeUniforms(drive: Drive): number[] {
     drive.frame.width,
     drive.frame.height,
     drive.pixel,
+    1 / drive.pixel,
     // A smooth read also touches the pixels beside it.
     Math.max(
       0,

@@ -2,68 +2,65 @@ import type {GlitchStyle, Layer} from '../style';
 import {BOUNDED_MAIN, HOLD_HUE, holdToPalette, LIMIT_OFFSET} from './bounds';
 import {PRELUDE} from './prelude';
 
-export type LayerPass = Omit<Layer, 'shader' | 'reach'> & {sksl: string};
-
 /** A style's passes, ready to run. Each takes the ones before it as inputs. */
-export interface Program extends Pick<GlitchStyle, 'readsSoft' | 'uniforms'> {
-  layers: LayerPass[];
+export interface Program extends Pick<GlitchStyle, 'softSide' | 'uniforms'> {
+  layers: (Omit<Layer, 'shader'> & {sksl: string})[];
   sksl: string;
 }
-
-/** Pixels on the short side of the photo that `soft` reads. */
-export const SOFT_SIDE = 180;
-
-/** How far averaging and a smooth read together spread one pixel. */
-const SOFT_SPREAD = 2.8 / SOFT_SIDE;
 
 interface Input {
   map: string;
   reader: string;
-  /** The reader's result, in a pass that may reach as far as `limit`. */
+  /** What the reader returns. It may go no further than `limit`. */
   read(limit: string): string;
-  holdsPhoto: boolean;
+  readsPhoto: boolean;
 }
 
 const PHOTO: Input = {
   map: 'photoMap',
   reader: 'float3 look(float2 offset)',
   read: limit =>
-    `toned(photoMap.eval((here + within(offset, ${limit})) / pixel))`,
-  holdsPhoto: true,
+    `toned(photoMap.eval((here + within(offset, ${limit})) * pixels))`,
+  readsPhoto: true,
 };
 
-const SOFT: Input = {
+/** How many of its own pixels averaging and a smooth read together reach. */
+const SOFT_SPREAD = 2.8;
+
+const softInput = (side: number): Input => ({
   map: 'softMap',
   reader: 'float3 soft(float2 offset)',
   read: limit =>
-    `toned(softMap.eval((here + within(offset, ${limit} - ${SOFT_SPREAD})) *
-       (${SOFT_SIDE} / min(frame.x, frame.y))))`,
-  holdsPhoto: true,
-};
+    `toned(softMap.eval((here + within(offset, ${limit} - ${SOFT_SPREAD / side})) *
+       (${side} / min(frame.x, frame.y))))`,
+  readsPhoto: true,
+});
 
-function layerInput({name, cells, smooth, reach}: Layer): Input {
-  const map = `${name}Map`;
-  const at = (position: string) =>
-    `${map}.eval(${position} * float2(${cells}))`;
-  if (reach === undefined) {
-    const reader = `float4 ${name}(float2 p)`;
-    return {map, reader, read: () => at('p'), holdsPhoto: false};
-  }
-  const spread = Math.hypot(1 / cells[0], 1 / cells[1]) * (smooth ? 1 : 0.5);
-  return {
-    map,
-    reader: `float4 ${name}(float2 offset)`,
-    read: limit => at(`(here + within(offset, ${limit} - ${reach + spread}))`),
-    holdsPhoto: true,
-  };
+const layerInput = ({name, cells, readsPhoto}: Layer): Input => ({
+  map: `${name}Map`,
+  reader: `float4 ${name}(${readsPhoto ? '' : 'float2 p'})`,
+  read: () =>
+    `${name}Map.eval(${readsPhoto ? 'here' : 'p'} * float2(${cells}))`,
+  readsPhoto,
+});
+
+/** How far these layers' cells carry a change in the photo, one after another. */
+function spreadOf(layers: readonly Layer[]): number {
+  return layers
+    .filter(layer => layer.readsPhoto)
+    .reduce(
+      (sum, {cells, smooth}) =>
+        sum + Math.hypot(1 / cells[0], 1 / cells[1]) * (smooth ? 1 : 0.5),
+      0,
+    );
 }
 
 /**
  * The textures and the pixel's position are declared after the style's code,
  * which therefore cannot name them: its only way to the photo is the readers.
  */
-function assemble(code: string, inputs: Input[], limit?: string): string {
-  const readable = inputs.filter(input => limit || !input.holdsPhoto);
+function assemble(code: string, inputs: Input[], limit: string | null): string {
+  const readable = inputs.filter(input => limit || !input.readsPhoto);
   return [
     PRELUDE,
     ...readable.map(input => `${input.reader};`),
@@ -79,22 +76,28 @@ function assemble(code: string, inputs: Input[], limit?: string): string {
 }
 
 export function buildProgram(style: GlitchStyle): Program {
-  const {common = '', palette, readsSoft, uniforms} = style;
-  const inputs = readsSoft ? [PHOTO, SOFT] : [PHOTO];
-  const layers = (style.layers ?? []).map(layer => {
-    const {shader, reach, ...pass} = layer;
-    const sksl = `${assemble(common + shader, inputs, reach?.toFixed(5))}
+  const {common = '', layers = [], palette, softSide, uniforms} = style;
+  const sources = softSide ? [PHOTO, softInput(softSide)] : [PHOTO];
+  const inputsOf = (pass: number) => [
+    ...sources,
+    ...layers.slice(0, pass).map(layerInput),
+  ];
+  return {
+    softSide,
+    uniforms,
+    layers: layers.map(({shader, ...layer}, pass) => {
+      const limit = `reach - ${spreadOf(layers.slice(pass))}`;
+      const sksl = `${assemble(common + shader, inputsOf(pass), layer.readsPhoto ? limit : null)}
 half4 main(float2 xy) {
   here = xy / float2(${layer.cells});
   return half4(saturate(fill(here)));
 }`;
-    inputs.push(layerInput(layer));
-    return {...pass, sksl};
-  });
-  const sksl = [
-    assemble(common + style.shader, inputs, 'reach'),
-    palette ? holdToPalette(palette) : HOLD_HUE,
-    BOUNDED_MAIN,
-  ].join('\n');
-  return {readsSoft, uniforms, layers, sksl};
+      return {...layer, sksl};
+    }),
+    sksl: [
+      assemble(common + style.shader, inputsOf(layers.length), 'reach'),
+      palette ? holdToPalette(palette) : HOLD_HUE,
+      BOUNDED_MAIN,
+    ].join('\n'),
+  };
 }

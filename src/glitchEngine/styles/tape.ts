@@ -1,4 +1,97 @@
 import type {GlitchStyle} from '../style';
-import {broadcastStatic} from './static';
 
-export const tape: GlitchStyle = {...broadcastStatic, name: 'Tape'};
+const LINES = 240;
+
+export const tape: GlitchStyle = {
+  name: 'Tape',
+  hint: 'A home video, played too many times',
+  guide:
+    'Noise widens the tracking band and drops out lines. Light lifts the faded blacks and warms the whites. Motion warps the tape and drags colour behind whatever moves.',
+  softSide: 200,
+  common: `
+float2 shiftOf(float4 line) {
+  return float2(line.x * 0.11 - 0.055, 0);
+}`,
+  layers: [
+    {
+      name: 'lines',
+      cells: [1, LINES],
+      smooth: false,
+      readsPhoto: false,
+      shader: `
+float band(float y, float centre, float height) {
+  return smoothstep(0, 1, 1 - abs(y - centre) / height);
+}
+
+// Shift, the odds of a dropout, and two numbers that lay dropouts out.
+float4 fill(float2 p) {
+  float line = floor(p.y * ${LINES});
+  float3 luck = chances(float2(line, mod(floor(clock * 15), 1024)));
+  // At rest the band keeps below the middle, where faces seldom are.
+  float centre = frame.y * (0.7 + 0.16 * seed.x + 0.07 * sin(clock * 0.9));
+  float tracking = band(p.y, centre, 0.035 * depth + 0.05 * noise + 0.06 * bass)
+    + mid * band(p.y, frame.y * fract(seed.y * 0.5 + clock * 0.05), 0.05);
+  float wobble = tracking * (0.45 + 0.5 * noise)
+    * (0.5 * sin(p.y * 110 + clock * 7) + 0.35 + 0.7 * (luck.x - 0.5));
+  float flutter = (drift(float2(p.y * 4 + clock, 5)) - 0.5) * (0.08 + 0.75 * bass + 0.55 * motion)
+    + (drift(float2(p.y * 30 - clock * 3, 9)) - 0.5) * (0.025 + 0.16 * mid)
+    + (luck.x - 0.5) * (0.015 + 0.2 * treble);
+  float headSwitch = saturate((p.y - frame.y) / (0.04 + 0.03 * noise) + 1);
+  float skew = -sqrt(headSwitch) * (0.75 + 0.25 * luck.x);
+  float dropout = tracking * tracking * (0.3 + 0.25 * noise) * luck.y + 0.12 * headSwitch
+    + pow(luck.y, 30) * (0.03 + 0.1 * noise + 0.35 * treble);
+  return float4(0.5 + 0.5 * (wobble + flutter + skew), dropout, luck.z,
+                chance(float2(line + 500, floor(luck.y * 999))));
+}`,
+    },
+    {
+      name: 'playback',
+      cells: [200, 120],
+      smooth: true,
+      readsPhoto: true,
+      shader: `
+// Colour in rgb, and in alpha the brightness with its ringing.
+float4 fill(float2 p) {
+  float4 line = lines(p);
+  float2 shift = shiftOf(line);
+  float2 back = float2(-0.0065, 0);
+  float3 a = soft(shift);
+  float3 b = soft(shift + back);
+  float3 c = soft(shift + back * 2);
+  float3 d = soft(shift + back * (3.2 + noise));
+  float3 e = soft(shift + back * (4.4 + noise + motion));
+  float level = luma(2.1 * a - 1.55 * b + 0.55 * c - 0.1 * d);
+  float3 late = 0.16 * (a + e) + 0.24 * (b + c) + 0.2 * d;
+  float streak = drift(float2(p.x * 2.5, p.y * 42) + floor(clock * 2.5)) - 0.5;
+  float3 tint = (late - luma(late)) * (1.2 - 1.5 * line.y)
+    + float3(1, -0.4, 0.9) * (streak * (0.05 + 0.15 * noise) + 0.3 * line.y);
+  return float4(tint * 0.6 + 0.5, level * 0.5 + 0.25);
+}`,
+    },
+  ],
+  shader: `
+float4 line;
+
+float2 bend(float2 p) {
+  line = lines(p);
+  return shiftOf(line);
+}
+
+float3 faded(float3 colour) {
+  return mix(float3(0.11, 0.1, 0.18) * (0.5 + light), float3(0.98, 0.94, 0.85), colour);
+}
+
+float3 shade(float2 p, float2 offset, float3 seen) {
+  float4 played = playback();
+  float along = p.x * (12 + 26 * line.z) + line.w * 613;
+  float luck = chance(float2(floor(along), floor(line.z * 255.5)));
+  float tail = 1 - fract(along);
+  float dropout = saturate((line.y - luck) * 40) * tail * tail;
+  float level = mix(luma(seen), played.a * 2 - 0.5, 0.5) + (luck - 0.5) * 0.03;
+  return faded((played.rgb - 0.5) / 0.6 + mix(level, 1.05, dropout));
+}
+
+float4 afterimage(float3 earlier) {
+  return float4(faded(1.5 * earlier - 0.5 * luma(earlier)), 0.6 + motion + line.z);
+}`,
+};

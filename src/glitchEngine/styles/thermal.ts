@@ -1,4 +1,91 @@
 import type {GlitchStyle} from '../style';
-import {broadcastStatic} from './static';
 
-export const thermal: GlitchStyle = {...broadcastStatic, name: 'Thermal'};
+export const thermal: GlitchStyle = {
+  name: 'Thermal',
+  hint: 'Heat vision, in the colours of hot iron',
+  guide:
+    'Noise makes the air shimmer and sends up plumes of heat. Light sets the range from cold to white hot. Motion blows the heat sideways and leaves warm prints.',
+  palette: [
+    '#04031a',
+    '#2c0a78',
+    '#8e1290',
+    '#dc3c48',
+    '#fa8a0e',
+    '#ffd23c',
+    '#fffbe6',
+  ],
+  softSide: 150,
+  common: `
+// Centred on the scene's mean. Skin of any tone is redder than it is green or
+// blue, so that share counts as heat as well as brightness does.
+float heatOf(float3 colour) {
+  float level = max(luma(colour), 0);
+  float warmth = (colour.r - 0.6 * colour.g - 0.4 * colour.b) / (level + 0.25);
+  return 0.05 + 0.62 * level / (level + light + 0.04) + 0.3 * level + 0.3 * clamp(warmth, -0.15, 0.5);
+}`,
+  layers: [
+    {
+      name: 'air',
+      cells: [48, 72],
+      smooth: true,
+      readsPhoto: false,
+      shader: `
+// The shimmer's offset, and the heat that the air itself carries.
+float4 fill(float2 p) {
+  float2 rising = p + float2(clock * 0.03, clock * 0.12);
+  float broad = drift(rising * float2(5, 2.6)) - 0.5;
+  float curl = drift(rising * float2(11, 9) + broad * 2 + 30) - 0.5;
+  float fine = sin(rising.y * 130 + curl * 9);
+  float2 shimmer = float2(
+    bass * broad * 1.3 + (mid + 0.5 * motion) * curl + (0.015 + 0.06 * noise + 0.22 * treble) * fine,
+    0.6 * noise * curl);
+  shimmer.x += motion * 0.6 * (drift(float2(p.x * 2 - clock, p.y * 14)) - 0.5);
+  float plume = broad * (0.13 * depth + 0.12 * noise + 0.16 * bass) + curl * 0.16 * mid;
+  return float4(0.5 + 0.5 * shimmer, 0.5 + 2 * plume, 1);
+}`,
+    },
+    {
+      name: 'sensor',
+      cells: [150, 150],
+      smooth: true,
+      readsPhoto: true,
+      shader: `
+// Heat, how fast it changes, the brightness that edges stand out from, and the shimmer.
+float4 fill(float2 p) {
+  float4 flow = air(p);
+  float2 centre = float2(flow.x * 0.04 - 0.02, 0);
+  float3 a = soft(centre + float2(-0.005, -0.005));
+  float3 b = soft(centre + float2(0.005, -0.005));
+  float3 c = soft(centre + float2(-0.005, 0.005));
+  float3 d = soft(centre + float2(0.005, 0.005));
+  float4 heats = float4(heatOf(a), heatOf(b), heatOf(c), heatOf(d));
+  float heat = dot(heats, float4(0.25));
+  heat = mix(heat, smoothstep(0.12, 0.95, heat), 0.75) + (flow.z - 0.5) * 0.4;
+  return float4(heat, length(heats.xy - heats.wz) * 4, luma(a + b + c + d) * 0.2 + 0.1, flow.x);
+}`,
+    },
+  ],
+  shader: `
+const float ISOTHERMS = 8;
+
+float4 field;
+
+float2 bend(float2 p) {
+  field = sensor();
+  return float2(field.w * 0.04 - 0.02, 0);
+}
+
+float3 shade(float2 p, float2 offset, float3 seen) {
+  float detail = luma(seen) - (field.z * 1.25 - 0.125);
+  float edge = 0.2 * detail / (abs(detail) + 0.06 + 0.25 * light);
+  // Dividing by the slope keeps every line equally thin.
+  float apart = abs(fract(field.x * ISOTHERMS) - 0.5) / (field.y + 0.02);
+  float isotherm = saturate(1 - apart * 2.4) * saturate(field.y * 25 - 0.4);
+  float column = chance(float2(floor(p.x * 160), 0)) - 0.5;
+  return float3(field.x + edge + isotherm * 0.085 + column * (0.018 + 0.05 * treble));
+}
+
+float4 afterimage(float3 earlier) {
+  return float4(float3(field.x + 0.14 + abs(luma(earlier) - field.z) * 0.6), 1 + motion);
+}`,
+};
