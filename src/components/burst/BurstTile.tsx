@@ -1,15 +1,17 @@
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import type {Size} from '../../glitchEngine/geometry';
 import type {BurstThumbnail} from '../../hooks/camera/useBurst';
-import {onInk, radius, space} from '../../theme/tokens';
-import {MAX_TEXT_SCALE} from '../camera/chrome';
+import {onInk, radius, scrim, space} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
 const BORDER = 2;
 const MAT = 4;
-const CAPTION = 34;
+const CAPTION = 30;
+
+/** The widest ID then still fits one line of a small phone's tile. */
+const MAX_ID_SCALE = 1.2;
 
 /** What a tile adds around its picture. */
 export const TILE_TRIM: Size = {
@@ -58,20 +60,18 @@ export function BurstTile({
             style={pictureSize}
           />
         )}
+        <View style={[styles.mark, chosen && styles.ticked]}>
+          {chosen && <Icon name="check-bold" size={16} color={onInk.ground} />}
+        </View>
       </View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, {width: pictureSize.width}]}>
         <AppText
           variant="number"
           tone={chosen ? 'accent' : 'muted'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_ID_SCALE}
         >
           {photoId}
         </AppText>
-        <Icon
-          name={chosen ? 'check-circle' : 'circle-outline'}
-          size={20}
-          color={chosen ? onInk.accentText : onInk.outline}
-        />
       </View>
     </Touchable>
   );
@@ -88,18 +88,25 @@ const styles = StyleSheet.create({
   },
   chosen: {borderColor: onInk.accentText, backgroundColor: onInk.accentTint},
   picture: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: onInk.ground,
   },
-  caption: {
-    flexDirection: 'row',
+  mark: {
+    position: 'absolute',
+    top: space.s,
+    right: space.s,
+    width: 26,
+    height: 26,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: CAPTION,
-    paddingHorizontal: space.xs,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: BORDER,
+    borderColor: onInk.text,
+    boxShadow: `0 0 3px ${scrim}`,
   },
+  ticked: {borderColor: onInk.accentText, backgroundColor: onInk.accentText},
+  caption: {height: CAPTION, alignItems: 'center', justifyContent: 'center'},
 });

@@ -23,6 +23,7 @@ import {
 } from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {RoundButton} from '../common/RoundButton';
+import {MAX_TEXT_SCALE} from './chrome';
 
 const RISE = {duration: motion.settleMs, easing: Easing.out(Easing.cubic)};
 const SINK = {duration: motion.quickMs};
@@ -94,7 +95,11 @@ export function Sheet({title, onClosed, children}: SheetProps) {
             <View collapsable={false}>
               <View style={styles.grip} />
               <View style={styles.head}>
-                <AppText role="heading" variant="title">
+                <AppText
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                >
                   {title}
                 </AppText>
                 <RoundButton

@@ -1,11 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {CameraSession} from '../../capture/cameraSession';
-import {useAccess, useNotices} from '../../hooks/useStores';
+import {useAutoShot} from '../../hooks/camera/useAutoShot';
 import {space} from '../../theme/tokens';
 import {ArmedRing} from './ArmedRing';
 import {ShutterButton} from './ShutterButton';
 import {SideButton} from './SideButton';
+
+const CAPTIONS = {quiet: 'Needs quiet', sound: 'Listening', scene: 'Watching'};
 
 interface ShutterRowProps {
   session: CameraSession;
@@ -13,46 +15,27 @@ interface ShutterRowProps {
 }
 
 export function ShutterRow({session, onSwitchCamera}: ShutterRowProps) {
-  const {autoShot, senses, shutter} = session;
-  const notices = useNotices(state => state);
-  const phase = useStore(autoShot.store, state => state.phase);
-  const shooting = useStore(shutter.store, flow => flow.phase === 'shooting');
-  const failed = useStore(senses.store, sensed => sensed.microphoneFailed);
-  const hears =
-    useAccess(({microphone}) => microphone === 'granted') && !failed;
-  const armed = phase !== 'off';
-  const waitsForQuiet = hears && phase === 'armed';
-  const readyCaption = hears ? 'Listening' : 'Watching';
-  const armedCaption = waitsForQuiet ? 'Needs quiet' : readyCaption;
-
-  function toggleAutoShot(): void {
-    autoShot.toggle();
-    if (armed) {
-      notices.dismiss();
-    } else if (hears) {
-      notices.show('A clap or a sudden change fires it');
-    } else {
-      notices.show('A sudden change of scene fires it');
-    }
-  }
-
+  const {shutter} = session;
+  const shooting = useStore(shutter.store, ({phase}) => phase === 'shooting');
+  const {awaiting, toggle} = useAutoShot(session);
+  const armed = awaiting !== null;
   return (
     <View style={styles.row}>
       <View style={styles.side}>
         <SideButton
           aria-label="Auto shot"
           aria-pressed={armed}
-          accessibilityValue={{text: armed ? armedCaption : 'Off'}}
+          accessibilityValue={{text: armed ? CAPTIONS[awaiting] : 'Off'}}
           icon="waveform"
-          caption={armed ? armedCaption : 'Auto shot'}
+          caption={armed ? CAPTIONS[awaiting] : 'Auto shot'}
           lit={armed}
           disabled={shooting}
-          onPress={toggleAutoShot}
+          onPress={toggle}
         />
       </View>
       <View style={styles.middle}>
         <ShutterButton shutter={shutter} />
-        {armed && <ArmedRing waitsForQuiet={waitsForQuiet} />}
+        {armed && <ArmedRing waitsForQuiet={awaiting === 'quiet'} />}
       </View>
       <View style={styles.side}>
         {onSwitchCamera && (

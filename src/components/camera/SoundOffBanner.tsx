@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import type {Senses} from '../../capture/senses';
+import {useSoundOff} from '../../hooks/camera/useSoundOff';
 import {useOpenSystemSettings} from '../../hooks/useOpenSystemSettings';
 import {useAccess} from '../../hooks/useStores';
 import {useStores} from '../../providers/StoresProvider';
@@ -20,7 +20,7 @@ export function SoundOffBanner({senses}: SoundOffBannerProps) {
   const {access, notices} = useStores();
   const openSystemSettings = useOpenSystemSettings();
   const missing = useAccess(({microphone}) => microphone === 'missing');
-  const failed = useStore(senses.store, sensed => sensed.microphoneFailed);
+  const soundOff = useSoundOff(senses);
   const [dismissed, setDismissed] = useState(false);
 
   async function allow(): Promise<void> {
@@ -33,7 +33,7 @@ export function SoundOffBanner({senses}: SoundOffBannerProps) {
     }
   }
 
-  if (dismissed || !(missing || failed)) {
+  if (dismissed || !soundOff) {
     return null;
   }
   return (

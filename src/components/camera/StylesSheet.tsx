@@ -15,6 +15,9 @@ import {ActionButton} from '../common/ActionButton';
 import {Sheet} from './Sheet';
 import {StyleRow} from './StyleRow';
 
+/** Enough to show that the list goes on above the chosen style. */
+const ROOM_ABOVE_CHOSEN = 96;
+
 interface StylesSheetProps {
   session: CameraSession;
   choice: StyleChoice;
@@ -27,7 +30,7 @@ export function StylesSheet({session, choice, onClosed}: StylesSheetProps) {
   const list = useRef<ScrollView>(null);
 
   function reveal({nativeEvent: {layout}}: LayoutChangeEvent): void {
-    const y = Math.max(0, layout.y - 2.5 * layout.height);
+    const y = Math.max(0, layout.y - ROOM_ABOVE_CHOSEN);
     list.current?.scrollTo({y, animated: false});
   }
 
