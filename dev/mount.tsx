@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
+import {loadTypefaces} from '../src/export/typefaces';
 import {onPaper} from '../src/theme/tokens';
 import {browserDevice} from './device/browserDevice';
 import {Panel} from './panel/Panel';
@@ -8,6 +9,10 @@ import {driveAppState} from './world/foreground';
 
 Object.assign(window, {standIns});
 driveAppState();
+
+// A phone has the fonts installed. Read now, they outlast going offline.
+loadTypefaces();
+document.fonts.forEach(font => font.load());
 
 for (const [role, colour] of Object.entries(onPaper)) {
   document.body.style.setProperty(`--${role}`, colour);

@@ -66,6 +66,12 @@ export function driveApp(page) {
     look: async name =>
       decodePicture(await page.getByLabel(name, {exact: true}).screenshot()),
 
+    /** Takes a photo, and gives the saved file. */
+    async shootAndSave() {
+      await app.button('Shutter').click();
+      return app.download();
+    },
+
     /** Presses `Save` or `Share`, and gives the file's name, bytes and pixels. */
     async download(button = 'Save') {
       const [download] = await Promise.all([
