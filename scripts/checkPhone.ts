@@ -8,6 +8,9 @@ const ROOT = path.resolve(__dirname, '..');
 const PLATFORMS = ['android', 'ios'];
 const UNWANTED = /^(dev|node_modules\/(react-native-web|react-dom))\//;
 
+/** Codegen puts React Native's own specs here, whatever folder it is given. */
+const STRAY_OUTPUT = 'node_modules/react-native/ReactAndroid/build';
+
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
@@ -16,8 +19,7 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
 function run(program: string, args: string[]): void {
   execFileSync(program, args, {
     cwd: ROOT,
-    encoding: 'utf8',
-    maxBuffer: 2 ** 28,
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
@@ -80,4 +82,5 @@ try {
   PLATFORMS.forEach(platform => check(platform, folder));
 } finally {
   rmSync(folder, {recursive: true});
+  rmSync(path.join(ROOT, STRAY_OUTPUT), {recursive: true, force: true});
 }

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   createSynchronizable,
   createWorkletRuntime,
@@ -5,13 +6,16 @@ import {
   type WorkletRuntime,
 } from 'react-native-worklets';
 import type {Lane, Threads} from '../device/threads';
+import {inForeground} from './foreground';
 
 const runtimes: Partial<Record<Lane, WorkletRuntime>> = {};
 
 export const threads: Threads = {
   createCell: createSynchronizable,
   run(lane, job, ...args) {
-    runtimes[lane] ??= createWorkletRuntime({name: lane});
-    return runOnRuntimeAsync(runtimes[lane], job, ...args);
+    const runtime = (runtimes[lane] ??= createWorkletRuntime({name: lane}));
+    const work = () => runOnRuntimeAsync(runtime, job, ...args);
+    // iOS drops a hidden app's GPU work, which would leave a blank picture.
+    return Platform.OS === 'ios' ? inForeground(work) : work();
   },
 };

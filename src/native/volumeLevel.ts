@@ -5,7 +5,7 @@ import {joinAudioSession, leaveAudioSession} from './audioSession';
 const KEY_STEP = 1 / 16;
 
 /** iOS rounds the levels that it reports to a twentieth. */
-const ROUNDING = 0.04;
+const ROUNDING = 0.03;
 
 const isNear = (a: number, b: number) => Math.abs(a - b) < ROUNDING;
 
@@ -29,7 +29,7 @@ function holdLevel(initial: number, onKey: () => void): Stop {
     if (isNear(volume, awayFromEnds(chosen))) {
       return;
     }
-    if (change > KEY_STEP + ROUNDING) {
+    if (change > 2 * KEY_STEP) {
       // No key goes that far. Headphones came or went, with their own level.
       chosen = volume;
     } else if (change > 0) {

@@ -1,0 +1,2 @@
+/** What React Native expects of a native module that sends events. */
+export const eventSource = () => ({addListener() {}, removeListeners() {}});
