@@ -74,9 +74,11 @@ function drawFoot(canvas: SkCanvas, pen: Pen, foot: Foot, print: Print): void {
   const {sheet, picture} = print.plan;
   const top = picture.y + picture.height;
   const room = sheet.height - top;
-  const unit = Math.min(room / foot.height, picture.width / foot.minWidth);
+  const height =
+    foot.height[print.caption.contextLine ? 'withContext' : 'plain'];
+  const unit = Math.min(room / height, picture.width / foot.minWidth);
   canvas.save();
-  canvas.translate(picture.x, top + (room - foot.height * unit) / 2);
+  canvas.translate(picture.x, top + (room - height * unit) / 2);
   canvas.scale(unit, unit);
   foot.draw(pen, picture.width / unit, print.caption);
   canvas.restore();

@@ -33,7 +33,7 @@ const CROP_RATIOS = {'1:1': 1, '4:5': 4 / 5, '9:16': 9 / 16};
 
 const STRIP_SHARE = 0.12;
 const POSTER_MARGIN_SHARE = 0.07;
-const POSTER_FOOT_SHARE = 0.3;
+const POSTER_FOOT_SHARE = 0.33;
 
 function cropOf({width, height}: Size, crop: Crop): Size {
   if (crop === 'original') {

@@ -7,7 +7,7 @@ import type {Pen} from './pen';
  */
 export interface Foot {
   ground: string;
-  height: number;
+  height: {plain: number; withContext: number};
   /** What it needs with the longest names. It is given at least this. */
   minWidth: number;
   /** A worklet. */

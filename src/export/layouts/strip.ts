@@ -8,16 +8,16 @@ import type {Lettering, Pen} from './pen';
 const TYPE = {
   title: {face: 'title', size: 27, colour: onInk.text, tracking: -0.03},
   id: {face: 'number', size: 12, colour: onInk.accentText, tracking: 0.06},
-  label: {face: 'label', size: 7.5, colour: onInk.mutedText, tracking: 0.08},
+  label: {face: 'label', size: 8.5, colour: onInk.mutedText, tracking: 0.06},
   letter: {face: 'title', size: 11, colour: onInk.mutedText, tracking: 0},
   value: {face: 'number', size: 11, colour: onInk.text, tracking: 0},
   level: {face: 'number', size: 27, colour: onInk.text, tracking: -0.03},
-  context: {face: 'number', size: 10, colour: onInk.mutedText, tracking: 0.02},
+  context: {face: 'number', size: 11, colour: onInk.mutedText, tracking: 0.02},
 } satisfies Record<string, Lettering>;
 
 const PADDING = 20;
 const PANEL_HEIGHT = 42;
-const WIDTHS = {name: 120, bands: 106, level: 74};
+const WIDTHS = {name: 120, bands: 116, level: 76};
 const NARROWEST_GAP = 28;
 const RULE = 0.8;
 
@@ -60,7 +60,7 @@ function drawBands(pen: Pen, panel: Box, controls: ControlState): void {
   };
   // Without a microphone the bands are neutral values, not readings.
   const litColour = controls.micAvailable ? onInk.accentText : onInk.outline;
-  const width = 32;
+  const width = 35;
   Object.entries(shares).forEach(([name, share], column) => {
     const x = panel.x + (column * (panel.width - width)) / 2;
     const indent = (width - pen.widthOf(name, TYPE.label)) / 2;
@@ -96,11 +96,10 @@ function drawStrip(pen: Pen, width: number, caption: Caption): void {
   const free = inner - WIDTHS.name - WIDTHS.bands - WIDTHS.level;
   const metersWidth = Math.min(free - 3 * NARROWEST_GAP, free * 0.6);
   const gap = (free - metersWidth) / 3;
-  const y = caption.contextLine ? 17 : 29;
 
   let x = PADDING;
   const nextPanel = (panelWidth: number): Box => {
-    const panel = {x, y, width: panelWidth, height: PANEL_HEIGHT};
+    const panel = {x, y: 17, width: panelWidth, height: PANEL_HEIGHT};
     if (x > PADDING) {
       pen.fill({...panel, x: x - gap / 2, width: RULE}, onInk.hairline);
     }
@@ -114,14 +113,14 @@ function drawStrip(pen: Pen, width: number, caption: Caption): void {
 
   if (caption.contextLine) {
     pen.fill({x: PADDING, y: 70, width: inner, height: RULE}, onInk.hairline);
-    pen.write(caption.contextLine, PADDING + 1, 87, TYPE.context);
+    pen.write(caption.contextLine, PADDING + 1, 88, TYPE.context);
   }
 }
 
 /** An instrument's read-out on ink. */
 export const strip: Foot = {
   ground: onInk.ground,
-  height: 100,
-  minWidth: 550,
+  height: {plain: 76, withContext: 100},
+  minWidth: 560,
   draw: drawStrip,
 };
