@@ -1,4 +1,5 @@
 module.exports = {
+  project: {ios: {automaticPodsInstallation: true}},
   platforms: {
     // The browser is an out-of-tree platform with no native project to link.
     web: {

@@ -1,8 +1,8 @@
 const {createReadStream} = require('node:fs');
 const path = require('node:path');
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {mergeConfig} = require('@react-native/metro-config');
+const defaults = require('../metro.config');
 
-const defaults = getDefaultConfig(path.dirname(__dirname));
 const port = Number(process.env.PORT || 8081);
 
 const canvasKit = file => require.resolve(`canvaskit-wasm/bin/full/${file}`);
@@ -46,11 +46,5 @@ function resolveRequest(context, name, platform) {
 
 module.exports = mergeConfig(defaults, {
   resolver: {resolveRequest},
-  serializer: {
-    // The default also asks for one from react-native-web, which has none.
-    getModulesRunBeforeMainModule: () => [
-      require.resolve('react-native/Libraries/Core/InitializeCore'),
-    ],
-  },
   server: {port, enhanceMiddleware},
 });
