@@ -1,8 +1,10 @@
 import {Skia} from '@shopify/react-native-skia';
 import {screen} from '@testing-library/react-native';
 import {STYLES} from '../../src/glitchEngine/styles';
+import {renderThumbnails} from '../../src/glitchEngine/thumbnails';
+import {sampleRecipe} from '../../src/hooks/useSamplePictures';
 import {createFakeDevice} from '../support/fakeDevice';
-import {meanDifference, readRgba} from '../support/pixels';
+import {makePhoto, meanDifference, readRgba, testGpu} from '../support/pixels';
 import {press, renderApp} from '../support/renderApp';
 
 async function openGuide(device) {
@@ -10,10 +12,12 @@ async function openGuide(device) {
   await press('Guide', 'tab');
 }
 
+const uriOf = caption =>
+  screen.getByLabelText(`Example: ${caption}`).findByType('Image').props.source
+    .uri;
+
 function pixelsOf(caption) {
-  const {uri} = screen.getByLabelText(`Example: ${caption}`).findByType('Image')
-    .props.source;
-  const data = Skia.Data.fromBase64(uri.split(',')[1]);
+  const data = Skia.Data.fromBase64(uriOf(caption).split(',')[1]);
   return readRgba(Skia.Image.MakeImageFromEncoded(data));
 }
 
@@ -27,6 +31,17 @@ test('each control has a picture of little against much', async () => {
     expect(screen.getByRole('heading', {name})).toBeVisible();
     expect(meanDifference(pixelsOf(little), pixelsOf(much))).toBeGreaterThan(4);
   }
+});
+
+test('the still example has no trail', async () => {
+  await openGuide();
+  const [withoutTrail] = renderThumbnails(
+    testGpu,
+    {photo: makePhoto(24, 32), trail: null},
+    [sampleRecipe('prism', {})],
+    24,
+  );
+  expect(uriOf('Still')).toBe(withoutTrail);
 });
 
 test("each style's line speaks of all three controls", async () => {

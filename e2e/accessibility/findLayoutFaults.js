@@ -13,7 +13,9 @@ export function findLayoutFaults(insets) {
   const nameOf = node =>
     `"${(node.ariaLabel ?? node.textContent).slice(0, 40)}"`;
   const parentsOf = ({parentElement}) =>
-    parentElement ? [parentElement, ...parentsOf(parentElement)] : [];
+    parentElement === document.body
+      ? []
+      : [parentElement, ...parentsOf(parentElement)];
   const common = (a, b) => ({
     left: Math.max(a.left, b.left),
     right: Math.min(a.right, b.right),

@@ -34,12 +34,15 @@ function drawSamples(
   shortSide: number,
 ): string[] {
   'worklet';
-  return withDisposal(own => {
-    const moving = recipes.some(({controls}) => controls.motion > 0);
-    const trail = moving ? own(sweepTrail(gpu, photo)) : null;
-    const side = Math.min(shortSide, shortSideOf(sizeOf(photo)));
-    return renderThumbnails(gpu, {photo, trail}, recipes, side);
-  });
+  const side = Math.min(shortSide, shortSideOf(sizeOf(photo)));
+  return recipes.flatMap(recipe =>
+    withDisposal(own => {
+      // A trail shows at any motion reading, so a still example must get none.
+      const trail =
+        recipe.controls.motion > 0 ? own(sweepTrail(gpu, photo)) : null;
+      return renderThumbnails(gpu, {photo, trail}, [recipe], side);
+    }),
+  );
 }
 
 async function renderSamples(

@@ -1,4 +1,5 @@
-import {Lead} from '../components/common/Lead';
+import {AppText} from '../components/common/AppText';
+import {Card} from '../components/common/Card';
 import {Page} from '../components/common/Page';
 import {PageBanner} from '../components/common/PageBanner';
 import {CameraAccessActions} from '../components/gate/CameraAccessActions';
@@ -7,12 +8,13 @@ import {CameraAccessActions} from '../components/gate/CameraAccessActions';
 export function CameraBlockedScreen() {
   return (
     <Page footer={<CameraAccessActions />}>
-      <PageBanner title="No camera" styleId="static" grows />
-      <Lead>
-        Camera access is required to show the viewfinder and take photos. Allow
-        it, and the picture comes straight back. Nothing leaves this phone
-        unless you share it.
-      </Lead>
+      <PageBanner title="No signal" styleId="static" noise={1} grows />
+      <Card icon="camera-off-outline" title="Camera access is required">
+        <AppText tone="muted">
+          Without it there is no viewfinder and no photo. Allow it, and the
+          picture comes straight back.
+        </AppText>
+      </Card>
     </Page>
   );
 }

@@ -25,7 +25,7 @@ export function LicencesScreen() {
   const shown = useDeferredValue<number>(CARDS.length, SHORT_CARDS);
   return (
     <Page header={<BackLink />}>
-      <PageBanner title="Licences" styleId="mosaic" />
+      <PageBanner title="Licences" styleId="mosaic" focus={62} />
       <Lead>
         Glitch Camera is free and open source, and stands on the work below. Tap
         a name to read its licence.

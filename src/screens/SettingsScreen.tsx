@@ -8,7 +8,7 @@ import {ShootingCard} from '../components/settings/ShootingCard';
 export function SettingsScreen() {
   return (
     <Page>
-      <PageBanner title="Settings" styleId="tape" />
+      <PageBanner title="Settings" styleId="tape" focus={82} />
       <ShootingCard />
       <PictureCard />
       <AboutCard />

@@ -36,14 +36,19 @@ export function Card({icon, title, children}: CardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    padding: space.l,
-    paddingBottom: space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: onPaper.hairline,
     backgroundColor: onPaper.raised,
   },
-  head: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingTop: space.m,
+  },
   title: {flex: 1},
   row: {paddingVertical: space.m},
   ruled: {

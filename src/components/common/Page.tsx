@@ -17,26 +17,20 @@ interface PageProps {
 export function Page({header, footer, children}: PageProps) {
   const insets = useSafeAreaInsets();
   const aboveDock = useContext(BottomTabBarHeightContext) !== undefined;
-  const foot = {paddingBottom: aboveDock ? space.s : insets.bottom + space.m};
+  const paddingBottom = aboveDock ? 0 : insets.bottom;
   return (
-    <Ground tone="paper" style={{paddingTop: insets.top}}>
+    <Ground tone="paper" style={{paddingTop: insets.top, paddingBottom}}>
       {header && <View style={styles.column}>{header}</View>}
       <View style={styles.body}>
         <ScrollView
           tabIndex={0}
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            !footer && foot,
-          ]}
+          contentContainerStyle={[styles.column, styles.content]}
         >
           {children}
         </ScrollView>
-        {aboveDock && <NoticeBar />}
+        <NoticeBar />
       </View>
-      {footer && (
-        <View style={[styles.column, styles.footer, foot]}>{footer}</View>
-      )}
+      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
     </Ground>
   );
 }
@@ -49,6 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
   },
   body: {flex: 1},
-  content: {flexGrow: 1, gap: space.m, paddingTop: space.m},
-  footer: {gap: space.s, paddingTop: space.m},
+  content: {flexGrow: 1, gap: space.m, paddingVertical: space.s},
+  footer: {gap: space.s, paddingVertical: space.s},
 });

@@ -12,16 +12,23 @@ const FILLET = radius.card;
 interface PageBannerProps {
   title: string;
   styleId: StyleId;
+  noise?: number;
   /** Takes the height that a short page leaves free. */
   grows?: boolean;
   focus?: number;
 }
 
 /** The title sits in a notch of paper, so it is legible whatever is drawn. */
-export function PageBanner({title, styleId, grows, focus}: PageBannerProps) {
+export function PageBanner({
+  title,
+  styleId,
+  noise = 0.15,
+  grows,
+  focus,
+}: PageBannerProps) {
   const recipes = useMemo(
-    () => [sampleRecipe(styleId, {noise: 0.3})],
-    [styleId],
+    () => [sampleRecipe(styleId, {noise})],
+    [styleId, noise],
   );
   const [uri] = useSamplePictures(recipes, PICTURE_WIDTH);
   return (
@@ -51,7 +58,7 @@ function Fillet() {
 
 const styles = StyleSheet.create({
   banner: {minHeight: 188, justifyContent: 'flex-end'},
-  growing: {flexGrow: 1},
+  growing: {flexGrow: 1, minHeight: 112},
   picture: {...StyleSheet.absoluteFill, borderRadius: radius.banner},
   foot: {
     flexDirection: 'row',
