@@ -16,7 +16,7 @@ test('without the microphone, Camera opens with sound off', async ({
   expect((await app.activity()).running).not.toContain('microphone');
 });
 
-test('a clap lifts N within 300 ms, and tears the picture', async ({
+test('a clap lifts N within 300 ms, and disturbs the picture', async ({
   app,
   page,
 }) => {

@@ -7,7 +7,15 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/app.css" />
     <script defer src="/canvaskit.js"></script>
-    <script defer id="bundle" src="/dev/index.bundle?platform=web"></script>
+    <script
+      defer
+      id="bundle"
+      src="/dev/index.bundle?platform=web"
+      onerror="
+        document.querySelector('.waiting').textContent =
+          'The app does not build. The terminal says why.'
+      "
+    ></script>
   </head>
   <body>
     <aside id="panel" aria-label="Pretend phone"></aside>
