@@ -1,6 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../support/fakeDevice';
 import {press, renderApp} from '../support/renderApp';
+
+jest.mock('../../src/screens/ReviewScreen', () => ({
+  ReviewScreen() {
+    throw new Error('Review broke');
+  },
+}));
 
 test('temp files of an earlier run are removed', async () => {
   const device = createFakeDevice();
@@ -33,4 +39,18 @@ test('an unexpected error stops the camera and offers a way back', async () => {
   await press('Back to camera');
   expect(screen.getByRole('button', {name: 'Shutter'})).toBeVisible();
   expect(device.camera.isOn()).toBe(true);
+});
+
+test('a modal that fails as it opens leaves no temp file', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const device = await renderApp(
+    createFakeDevice({settings: {volumeShutter: true}}),
+  );
+  await act(async () => device.volumeKeys.press());
+  expect(await screen.findByText('Review broke')).toBeVisible();
+  expect(device.tempFiles.list()).toHaveLength(1);
+
+  await press('Back to camera');
+  expect(screen.getByRole('button', {name: 'Shutter'})).toBeVisible();
+  expect(device.tempFiles.list()).toEqual([]);
 });

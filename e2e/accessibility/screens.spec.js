@@ -75,6 +75,24 @@ for (const [setup, {viewport, insets, textScale}] of Object.entries(SETUPS)) {
       await audit('Licences', heading('Native code'));
     });
 
+    test('the error screen is accessible', async ({app, page, faults}) => {
+      await app.launch();
+      await page.evaluate(() => {
+        crypto.getRandomValues = () => {
+          throw new Error('No randomness');
+        };
+      });
+      await app.button('Continue').click();
+      await audit('Error', app.button('Back to camera'));
+      expect(faults.splice(0)).toEqual([
+        expect.stringContaining('No randomness'),
+      ]);
+
+      await page.evaluate(() => delete crypto.getRandomValues);
+      await app.button('Back to camera').click();
+      await expect(app.button('Shutter')).toBeVisible();
+    });
+
     test('the picture screens are accessible', async ({app, page}) => {
       await app.open({microphoneAccess: 'refused'});
       await audit('Camera', app.button('Shutter'));

@@ -1,7 +1,7 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ErrorBoundary} from 'react-error-boundary';
-import {useSettings} from '../hooks/useStores';
+import {useSettings, useShots} from '../hooks/useStores';
 import {BurstPickerScreen} from '../screens/BurstPickerScreen';
 import {ErrorScreen} from '../screens/ErrorScreen';
 import {GateScreen} from '../screens/GateScreen';
@@ -20,9 +20,10 @@ const theme = {
 
 export function RootNavigator() {
   const onboardingDone = useSettings(settings => settings.onboardingDone);
+  const releaseUnclaimed = useShots(shots => shots.releaseUnclaimed);
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <ErrorBoundary FallbackComponent={ErrorScreen}>
+      <ErrorBoundary FallbackComponent={ErrorScreen} onReset={releaseUnclaimed}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {onboardingDone ? (
             <Stack.Screen

@@ -8,7 +8,7 @@ import {CameraAccessActions} from '../components/gate/CameraAccessActions';
 export function CameraBlockedScreen() {
   return (
     <Page footer={<CameraAccessActions />}>
-      <PageBanner title="No signal" styleId="static" noise={1} grows />
+      <PageBanner title="Camera off" styleId="static" noise={1} grows />
       <Card icon="camera-off-outline" title="Camera access is required">
         <AppText tone="muted">
           Without it there is no viewfinder and no photo. Allow it, and the

@@ -27,8 +27,7 @@ export function LicencesScreen() {
     <Page header={<BackLink />}>
       <PageBanner title="Licences" styleId="mosaic" focus={62} />
       <Lead>
-        Glitch Camera is free and open source, and stands on the work below. Tap
-        a name to read its licence.
+        Glitch Camera is free and open source. Tap a name to read its licence.
       </Lead>
       {CARDS.slice(0, shown).map(({icon, title, works}) => (
         <Card key={title} icon={icon} title={title}>

@@ -1,5 +1,6 @@
 import {createStore} from 'zustand';
-import type {Capture} from '../capture/capture';
+import {releaseCapture, type Capture} from '../capture/capture';
+import type {TempFiles} from '../device/files';
 
 /**
  * Whoever opens a modal sets its field, then navigates. That screen then owns
@@ -8,8 +9,20 @@ import type {Capture} from '../capture/capture';
 export interface ShotsState {
   review: Capture | null;
   burst: Capture[] | null;
+  /** For when a screen failed before it could take its captures over. */
+  releaseUnclaimed(): void;
 }
 
-export function createShotsStore() {
-  return createStore<ShotsState>()(() => ({review: null, burst: null}));
+export function createShotsStore(tempFiles: TempFiles) {
+  return createStore<ShotsState>()((set, get) => ({
+    review: null,
+    burst: null,
+    releaseUnclaimed() {
+      const {review, burst} = get();
+      set({review: null, burst: null});
+      [review, ...(burst ?? [])].forEach(
+        capture => capture && releaseCapture(capture, tempFiles),
+      );
+    },
+  }));
 }

@@ -19,7 +19,7 @@ export async function openStores({storage, permissions, tempFiles}: Device) {
     exportPrefs,
     access,
     notices: createNoticesStore(),
-    shots: createShotsStore(),
+    shots: createShotsStore(tempFiles),
   };
 }
 

@@ -18,7 +18,12 @@ export function Card({icon, title, children}: CardProps) {
       {title && (
         <View style={styles.head}>
           {icon && <IconBadge name={icon} />}
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.7}
+            style={styles.title}
+          >
             {title}
           </AppText>
         </View>

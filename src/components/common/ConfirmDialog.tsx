@@ -51,24 +51,20 @@ export function ConfirmDialog({
             {backgroundColor: raised, borderColor: hairline},
           ]}
         >
-          <ScrollView alwaysBounceVertical={false}>
+          <ScrollView tabIndex={0} alwaysBounceVertical={false}>
             <Dialog.Title style={styles.title}>{title}</Dialog.Title>
             <Dialog.Content>
               <AppText tone="muted">{message}</AppText>
             </Dialog.Content>
-            <Dialog.Actions style={styles.actions}>
-              <ActionButton
-                kind="text"
-                label={cancelLabel}
-                onPress={onCancel}
-              />
-              <ActionButton
-                label={confirmLabel}
-                onPress={onConfirm}
-                style={styles.confirm}
-              />
-            </Dialog.Actions>
           </ScrollView>
+          <Dialog.Actions style={styles.actions}>
+            <ActionButton kind="text" label={cancelLabel} onPress={onCancel} />
+            <ActionButton
+              label={confirmLabel}
+              onPress={onConfirm}
+              style={styles.confirm}
+            />
+          </Dialog.Actions>
         </View>
       </View>
     </Modal>

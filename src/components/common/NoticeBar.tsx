@@ -3,7 +3,13 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useNotices} from '../../hooks/useStores';
-import {onInk, radius, space, touchTarget} from '../../theme/tokens';
+import {
+  maxContentWidth,
+  onInk,
+  radius,
+  space,
+  touchTarget,
+} from '../../theme/tokens';
 
 const READING_MS = 4000;
 const DECIDING_MS = 10000;
@@ -49,7 +55,7 @@ export function NoticeBar() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: {paddingBottom: 0},
+  wrapper: {alignSelf: 'center', maxWidth: maxContentWidth, paddingBottom: 0},
   bar: {
     marginHorizontal: space.m,
     borderRadius: radius.control,

@@ -57,8 +57,12 @@ function Fillet() {
 }
 
 const styles = StyleSheet.create({
-  banner: {minHeight: 188, justifyContent: 'flex-end'},
-  growing: {flexGrow: 1, minHeight: 112},
+  banner: {
+    minHeight: 188,
+    justifyContent: 'flex-end',
+    paddingTop: 2 * space.xl,
+  },
+  growing: {flexGrow: 1, minHeight: 0},
   picture: {...StyleSheet.absoluteFill, borderRadius: radius.banner},
   foot: {
     flexDirection: 'row',

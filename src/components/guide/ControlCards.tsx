@@ -24,8 +24,8 @@ const CONTROLS = [
     text: 'The brightness of the scene sets tone and contrast. Dim places come out soft, and bright ones hard.',
     tip: 'Light is read through the lens, so turning towards a lamp or a shadow changes it.',
     examples: [
-      {caption: 'Dim', recipe: sampleRecipe('tape', {light: 0.1})},
-      {caption: 'Bright', recipe: sampleRecipe('tape', {light: 0.9})},
+      {caption: 'Dim', recipe: sampleRecipe('tape', {light: 0})},
+      {caption: 'Bright', recipe: sampleRecipe('tape', {light: 1})},
     ],
   },
   {

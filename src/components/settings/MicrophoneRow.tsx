@@ -12,7 +12,7 @@ export function MicrophoneRow() {
       label="Allow microphone"
       description={
         refused
-          ? 'Noise stays at zero until you allow it in system settings.'
+          ? 'Noise stays at zero. Opens system settings.'
           : 'Noise stays at zero without it.'
       }
       onPress={refused ? openSystemSettings : () => ask('microphone')}
