@@ -170,6 +170,13 @@ describe('styles', () => {
     expect(button('Style: Prism')).toBeVisible();
   });
 
+  test('without live frames the sheet shows the sample scene', async () => {
+    const {camera} = await launch();
+    await act(async () => camera.emitStatus('stillsOnly'));
+    await press('Style: Static');
+    expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(9);
+  });
+
   test('sensing goes on under the sheet, and Match says why it chose', async () => {
     const device = await launch({settings: {lastStyleId: 'bleed'}});
     await press('Style: Bleed');

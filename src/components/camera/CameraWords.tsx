@@ -34,7 +34,7 @@ const WORDS: Record<
   lost: {
     icon: 'camera-off-outline',
     title: 'Camera unavailable',
-    text: 'Trying again. Close any other app that uses it.',
+    text: 'Close any other app that uses it. Trying again…',
   },
   failed: {
     icon: 'image-off-outline',

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {Senses} from '../../capture/senses';
 import {useMeter, type MeterControl} from '../../hooks/camera/useMeter';
-import {onInk, radius, space} from '../../theme/tokens';
+import {maxContentWidth, onInk, radius, space} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {MAX_TEXT_SCALE} from './chrome';
 
@@ -63,7 +63,13 @@ export function Meters({senses}: MetersProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 6},
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: 6,
+    width: '100%',
+    maxWidth: maxContentWidth,
+  },
   meter: {
     flex: 1,
     flexDirection: 'row',

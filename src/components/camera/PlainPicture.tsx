@@ -15,7 +15,7 @@ export function PlainPicture() {
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={styles.note}
       >
-        This phone can't show the effect live. Your photos still get it.
+        This phone can't show the effect live.{'\n'}Your photos still get it.
       </AppText>
     </View>
   );

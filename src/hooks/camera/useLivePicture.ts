@@ -12,8 +12,8 @@ export interface LivePicture {
 }
 
 /**
- * The canvas reads the shared value on the UI thread, throws if that image is
- * disposed, and from then on holds its own reference to the pixels. So an image
+ * The canvas reads the shared value on the UI thread, draws nothing if that image
+ * is disposed, and otherwise takes its own reference to the pixels. So an image
  * may be disposed only there, and only once another has taken its place.
  */
 export function replaceImage(

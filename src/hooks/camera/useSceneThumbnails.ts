@@ -1,13 +1,21 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import type {CameraSession} from '../../capture/cameraSession';
+import type {Recipe} from '../../glitchEngine/recipe';
 import {STYLE_IDS} from '../../glitchEngine/styleIds';
 import {renderThumbnails} from '../../glitchEngine/thumbnails';
 import {useDevice} from '../../providers/DeviceProvider';
+import {sampleRecipe, useSamplePictures} from '../useSamplePictures';
 
 const SHORT_SIDE = 168;
 
-/** The scene in each style, drawn once and off the viewfinder's thread. */
+const SAMPLES = STYLE_IDS.map(styleId => sampleRecipe(styleId, {}));
+const NO_SAMPLES: Recipe[] = [];
+
+/**
+ * The scene in each style, drawn once and off the viewfinder's thread. Without
+ * live frames it is the sample scene.
+ */
 export function useSceneThumbnails({
   senses,
   liveView,
@@ -30,5 +38,6 @@ export function useSceneThumbnails({
     }
   }, [seen, liveView, threads, gpu]);
 
-  return uris;
+  const samples = useSamplePictures(seen ? NO_SAMPLES : SAMPLES, SHORT_SIDE);
+  return seen ? uris : samples;
 }
