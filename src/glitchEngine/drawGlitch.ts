@@ -56,7 +56,7 @@ export function drawGlitch(
       );
       inputs.push(own(imageShader(own(soft))));
     }
-    program.layers.forEach(({name, cells, smooth, sksl}) => {
+    program.layers.forEach(({name, cells, blend, sksl}) => {
       const layerSize = {
         width: Math.ceil(frame.width * cells[0]),
         height: Math.ceil(frame.height * cells[1]),
@@ -64,7 +64,7 @@ export function drawGlitch(
       const layer = renderScratch(gpu, name, layerSize, on =>
         shadeCanvas(on, {sksl, uniforms, inputs}),
       );
-      inputs.push(own(imageShader(own(layer), smooth)));
+      inputs.push(own(imageShader(own(layer), blend !== 'none')));
     });
 
     const trailSize = trail ? sizeOf(trail) : frame;

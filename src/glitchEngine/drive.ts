@@ -1,4 +1,5 @@
 import type {Size} from './geometry';
+import {pitchOf} from './pitch';
 import type {Recipe, Strength} from './recipe';
 
 /** A recipe as styles see it. `shader/prelude.ts` describes each value. */
@@ -11,6 +12,7 @@ export interface Drive {
   bass: number;
   mid: number;
   treble: number;
+  pitch: number;
   clock: number;
   depth: number;
   seed: number;
@@ -62,6 +64,7 @@ export function driveFor(recipe: Recipe, size: Size): Drive {
     bass: band(controls.bass),
     mid: band(controls.mid),
     treble: band(controls.treble),
+    pitch: recipe.pitch ?? pitchOf(controls),
     clock: recipe.clock,
     depth: nudges.depth,
     seed: recipe.seed,

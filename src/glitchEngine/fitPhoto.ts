@@ -5,7 +5,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import type {Orientation} from '../device/camera';
-import {sizeOf, turnCanvas, turnedSize, type Size} from './geometry';
+import {turnCanvas, turnedSize, type Size} from './geometry';
 
 /**
  * The first step of drawing: the source, upright and reduced to `size`. Styles
@@ -25,12 +25,12 @@ export function drawFitted(
     canvas.scale(-1, 1);
   }
   turnCanvas(canvas, size, turns);
-  canvas.drawImageRectOptions(
-    image,
-    {x: 0, y: 0, ...sizeOf(image)},
-    {x: 0, y: 0, ...turnedSize(size, turns)},
-    FilterMode.Linear,
-    MipmapMode.Linear,
-  );
+  const {width, height} = turnedSize(size, turns);
+  canvas.scale(width / image.width(), height / image.height());
+  // Down to a half, a smooth read misses no pixel, and mipmaps only cost memory.
+  const mipmaps =
+    2 * width < image.width() ? MipmapMode.Linear : MipmapMode.None;
+  // Skia ignores mipmaps when it is given a source rectangle.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
   canvas.restore();
 }

@@ -43,17 +43,24 @@ function handOver(
   {texture, sampled}: DrawnFrame,
 ): PaintedFrame {
   'worklet';
-  const picture = readBack(texture);
+  const copies = [readBack(texture)];
+  // Disposing an image ends it for all who hold it, so each gets a new handle.
+  const copy = (image: SkImage | null) => {
+    const handle = image?.makeNonTextureImage() ?? null;
+    if (handle) {
+      copies.push(handle);
+    }
+    return handle;
+  };
   try {
-    // Disposing an image ends it for all who hold it, so these are new handles.
     const sample = sampled && {
       rgba: readSample(gpu, sampled),
-      frame: sampled.makeNonTextureImage(),
-      trail: memory.trail?.makeNonTextureImage() ?? null,
+      frame: copy(sampled),
+      trail: copy(memory.trail),
     };
-    return {picture, sample};
+    return {picture: copies[0], sample};
   } catch (error) {
-    picture.dispose();
+    copies.forEach(image => image.dispose());
     throw error;
   }
 }

@@ -16,6 +16,8 @@ export interface Recipe {
   readonly seed: number;
   /** Seconds of the pattern's own animation, from `advanceClock`. */
   readonly clock: number;
+  /** From `followPitch`. Without it, the pitch is that of `controls`. */
+  readonly pitch?: number;
   readonly controls: Readonly<ControlState>;
   readonly nudges: Nudges;
   readonly strength: Strength;

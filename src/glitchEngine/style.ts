@@ -6,8 +6,8 @@ export interface Layer {
   name: string;
   /** Cells per short side, across and down. */
   cells: readonly [number, number];
-  /** Whether reads blend between cells. */
-  smooth: boolean;
+  /** Which ways a read blends between cells. */
+  blend: 'none' | 'down' | 'both';
   /**
    * One that reads the photo is itself read in place, as `name()`, so that
    * offsets never add up. Pure pattern is read anywhere, as `name(p)`.

@@ -8,7 +8,7 @@ import {renderImage} from './surfaces';
 import {advanceTrail, TRAIL_SIDE} from './trail';
 
 /** The trail, in main memory, that sweeping the phone across a still leaves. */
-export function sweepTrail(gpu: Gpu, photo: SkImage): SkImage {
+export function sweepTrail(gpu: Gpu, photo: SkImage, motion = 0.5): SkImage {
   'worklet';
   const size = withShortSide(sizeOf(photo), TRAIL_SIDE);
   return withDisposal(own => {
@@ -28,6 +28,7 @@ export function sweepTrail(gpu: Gpu, photo: SkImage): SkImage {
         trail,
         elapsedMs: SAMPLE_EVERY_MS,
       });
-    return stamp(0.04, own(stamp(0.08, own(stamp(0.12, null)))));
+    const step = 0.045 * Math.sqrt(motion);
+    return stamp(step, own(stamp(2 * step, own(stamp(3 * step, null)))));
   });
 }

@@ -18,6 +18,7 @@ uniform float motion;
 uniform float bass;    // each band is 0 in a quiet room, and at most 1
 uniform float mid;
 uniform float treble;
+uniform float pitch;   // -0.5 to 1; slow to change, so it may re-lay a pattern
 uniform float clock;   // seconds; it stands still in a room at rest
 uniform float depth;   // about 1: the cues' nudge to the base look
 uniform float4 seed;   // each 0 to 1
@@ -82,6 +83,7 @@ export function preludeUniforms(drive: Drive): number[] {
     drive.bass,
     drive.mid,
     drive.treble,
+    drive.pitch,
     drive.clock,
     drive.depth,
     seeded(drive.seed, 0),

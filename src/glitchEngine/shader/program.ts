@@ -36,21 +36,25 @@ const softInput = (side: number): Input => ({
   readsPhoto: true,
 });
 
-const layerInput = ({name, cells, readsPhoto}: Layer): Input => ({
-  map: `${name}Map`,
-  reader: `float4 ${name}(${readsPhoto ? '' : 'float2 p'})`,
-  read: () =>
-    `${name}Map.eval(${readsPhoto ? 'here' : 'p'} * float2(${cells}))`,
-  readsPhoto,
-});
+function layerInput({name, cells, blend, readsPhoto}: Layer): Input {
+  const at = `(${readsPhoto ? 'here' : 'p'} * float2(${cells}))`;
+  const midColumn = `float2(floor(${at}.x) + 0.5, ${at}.y)`;
+  return {
+    map: `${name}Map`,
+    reader: `float4 ${name}(${readsPhoto ? '' : 'float2 p'})`,
+    read: () => `${name}Map.eval(${blend === 'down' ? midColumn : at})`,
+    readsPhoto,
+  };
+}
 
 /** How far these layers' cells carry a change in the photo, one after another. */
 function spreadOf(layers: readonly Layer[]): number {
   return layers
     .filter(layer => layer.readsPhoto)
     .reduce(
-      (sum, {cells, smooth}) =>
-        sum + Math.hypot(1 / cells[0], 1 / cells[1]) * (smooth ? 1 : 0.5),
+      (sum, {cells, blend}) =>
+        sum +
+        Math.hypot(1 / cells[0], 1 / cells[1]) * (blend === 'none' ? 0.5 : 1),
       0,
     );
 }

@@ -1,65 +1,97 @@
 import type {GlitchStyle} from '../style';
 
-const COLUMNS = 200;
+const COLUMNS = 180;
 
 export const bleed: GlitchStyle = {
   name: 'Bleed',
   hint: 'Sorted pixels that run like wet ink',
   guide:
     'Noise wets more of the picture and lengthens the runs. Light picks which tones run. Motion loosens the ink and leaves streaked trails.',
-  softSide: 240,
+  softSide: 200,
   layers: [
     {
       name: 'wetness',
       cells: [24, 12],
-      smooth: true,
+      blend: 'both',
       readsPhoto: false,
       shader: `
+// The middle, where the subject usually is, stays driest.
 float4 fill(float2 p) {
-  return float4(drift(float2(p.x * 6, p.y * 2.2 - clock * 0.15)));
+  float outward = min(length((p - frame * float2(0.5, 0.4)) * float2(1, 0.8)), 0.45);
+  float patches = drift(float2(p.x * 7, p.y * 2 - clock * 0.15));
+  return float4(1.25 * outward * depth + 0.6 * patches - 0.14 + 0.4 * noise + 0.2 * motion);
 }`,
     },
     {
       name: 'runs',
-      cells: [COLUMNS, 200],
-      smooth: false,
+      cells: [COLUMNS, 150],
+      blend: 'down',
       readsPhoto: true,
       shader: `
-const float FALL = 0.042;
+const float STEP = 0.0115;
 
-// The run's colour, and in alpha where it was taken from: 0 where nothing runs.
+float2 window;
+float4 darkest;
+float4 lightest;
+
+bool inWindow(float3 colour) {
+  return abs(luma(colour) - window.x) < window.y;
+}
+
+// Follows the run to the first tone outside the window, noting its extremes.
+// Gives how far that is, or a whole side if it goes on out of reach.
+float follow(float2 start, float stride) {
+  float end = 1;
+  for (int tap = 0; tap < 3; tap++) {
+    float2 offset = start + float2(0, stride * float(tap));
+    float3 colour = soft(offset);
+    float4 found = float4(colour, luma(colour));
+    end = inWindow(colour) ? end : min(end, abs(offset.y));
+    darkest = end == 1 && found.a < darkest.a ? found : darkest;
+    lightest = end == 1 && found.a > lightest.a ? found : lightest;
+  }
+  return end;
+}
+
+// The ink's colour, and in alpha how far it has dripped: 0 where there is none.
 float4 fill(float2 p) {
   float column = floor(p.x * ${COLUMNS});
-  float group = floor(column / 4);
-  float broad = chance(float2(group, 900)) + 0.6 * bass - 0.7 * treble;
-  float width = broad > 0.9 ? 4 : broad > 0.45 ? 2 : 1;
+  float broad = chance(float2(floor(column / 4), 900)) + 0.3 - 0.9 * pitch;
+  float width = broad > 1.25 ? 4 : broad > 0.8 ? 2 : 1;
   column = floor(column / width) * width;
+  float aside = (column + width / 2) / ${COLUMNS} - p.x;
 
   float3 lane = chances(float2(column, 1));
-  float span = 0.06 + 0.2 * lane.x * lane.x;
-  float along = (p.y - clock * (0.01 + 0.04 * lane.z)) / span + lane.y;
-  float3 luck = chances(float2(column, mod(floor(along), 512) + 2));
-  float down = fract(along);
-
-  float wet = wetness(p).x;
-  float flow = saturate(0.6 + 0.3 * wet + 0.5 * noise + 0.3 * motion);
-  float2 toSource = float2((column + width / 2) / ${COLUMNS} - p.x,
-                           max(0.012 - down * span, -FALL * flow));
-  float3 own = soft(float2(0));
-  float3 between = soft(toSource * float2(1, 0.5));
-  float3 source = soft(toSource);
-  float3 levels = float3(luma(own), luma(between), luma(source));
-
-  // A run ends at the first tone outside the window.
-  float window = (0.2 + 0.22 * noise + 0.06 * mid) * (0.5 + light) * (0.7 + 0.7 * wet);
-  float2 outside = abs(levels.xy - light * 1.1 - 0.04) - window;
-  float odds = 0.1 * depth + 0.95 * wet + 0.5 * noise + 0.2 * motion;
-  if (max(outside.x, outside.y) > 0 || luck.x > odds) {
-    return float4(0);
+  float together = drift(float2(column / 7, 600));
+  float wet = wetness(float2(p.x + aside, p.y + 0.3 * (lane.y - 0.5))).x;
+  float3 own = soft(float2(aside, 0));
+  if (wet < 0.3 + 0.3 * lane.x) {
+    return float4(own, 0);
   }
-  float grade = (down - 0.5) * (0.22 + 0.3 * luck.y + 0.25 * noise);
-  float3 ink = mix(float3(levels.z), source, 1.25 - grade) * (1 + grade);
-  return float4(ink, 0.7 + toSource.y * 12);
+  window = float2(0.2 + light * 0.95, 0.17 + light * 0.36 + 0.04 * noise);
+
+  float drip = (lane.z * lane.z * together * 1.6 + 0.2 * mid * lane.y) * (0.024 + 0.03 * noise + 0.02 * bass + 0.03 * motion);
+  float3 above = soft(float2(aside, -drip));
+  if (inWindow(own) != inWindow(above)) {
+    return float4(above, 0.1 + min(drip, 3 * STEP) * 20);
+  }
+  if (!inWindow(own)) {
+    return float4(own, 0);
+  }
+
+  darkest = float4(own, 9);
+  lightest = float4(own, -9);
+  float past = fract(p.y / STEP + lane.y) * STEP;
+  float toTop = follow(float2(aside, -past), -STEP);
+  float toFoot = follow(float2(aside, STEP - past), STEP);
+
+  float span = 0.16 + 0.22 * together + 0.1 * lane.x;
+  float along = fract((p.y - clock * (0.02 + 0.03 * lane.z)) / span + 0.35 * lane.y + 2 * together);
+  toTop = min(toTop, along * span);
+  float down = toTop / (toTop + min(toFoot, span - along * span) + 1e-4);
+  float3 ink = mix(darkest.rgb, lightest.rgb, down);
+  float grade = (down * down - 0.36) * (0.34 + 0.16 * noise + 0.12 * treble);
+  return float4(mix(float3(luma(ink)), ink, 1.15 - grade) * (1 + grade), 0.1);
 }`,
     },
   ],
@@ -69,12 +101,14 @@ float running;
 
 float2 bend(float2 p) {
   run = runs();
-  running = step(0.01, run.a);
-  return float2(0, running * (run.a - 0.7) / 12);
+  running = saturate(run.a * 10.5);
+  return float2(0, min(0.1 - run.a, 0) / 20);
 }
 
 float3 shade(float2 p, float2 offset, float3 seen) {
-  return mix(seen, run.rgb, running);
+  // Each run stands proud like wet ink, with the light along one side.
+  float gloss = (0.5 - fract(p.x * ${COLUMNS})) * 0.06 * resolved(0.7 / ${COLUMNS});
+  return mix(seen, run.rgb * (1 + gloss), running);
 }
 
 float4 afterimage(float3 earlier) {

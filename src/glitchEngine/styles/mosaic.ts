@@ -19,7 +19,7 @@ float2 toCentre(float2 p, float cells) {
     {
       name: 'plan',
       cells: [BLOCKS * 2, BLOCKS * 2],
-      smooth: false,
+      blend: 'none',
       readsPhoto: true,
       shader: `
 float contrastAround(float2 centre, float step) {
@@ -44,15 +44,15 @@ float2 damage(float2 block, float span, float odds, float lane) {
 // How many times the block is halved, its damage, and how far it has slipped.
 float4 fill(float2 p) {
   float2 block = floor(p * BLOCKS);
-  float2 wide = damage(block, 37, 0.07 * depth + 0.1 * noise + 0.34 * bass, 3);
-  float2 brief = damage(block, 6, 0.015 + 0.1 * mid + 0.26 * treble, 400);
+  float2 wide = damage(block, 37, 0.07 * depth + 0.06 * noise + 0.3 * bass, 3);
+  float2 brief = damage(block, 6, 0.015 + 0.08 * mid + 0.2 * treble, 400);
   float2 error = wide.x > 0 ? wide : brief;
 
-  float starved = (1 + 1.3 * noise + 0.8 * bass) * (0.6 + 0.9 * chance(block));
+  float starved = (depth + noise + 0.7 * bass) * (0.6 + 0.9 * chance(block));
   float coarse = contrastAround(toCentre(p, BLOCKS), 0.25 / BLOCKS) / starved;
   float fine = contrastAround(float2(0), 0.125 / BLOCKS) / starved;
   float halvings = step(0.075, coarse) * (1 + step(0.07, fine) + step(0.16, fine));
-  float dragged = motion * smoothstep(0.45, 0.8, drift(block * float2(0.12, 0.3) + floor(clock * 2)));
+  float dragged = 1.3 * motion * smoothstep(0.3, 0.65, drift(block * float2(0.12, 0.3) + floor(clock * 2)));
   float slip = error.x > 0 ? (error.y - 0.5) * 2 : -dragged;
   return float4((error.x > 0 ? min(halvings, 1) : halvings) / 3, error, 0.5 + 0.5 * slip);
 }`,
@@ -60,14 +60,14 @@ float4 fill(float2 p) {
     {
       name: 'decoded',
       cells: [BLOCKS * 8, BLOCKS * 8],
-      smooth: false,
+      blend: 'none',
       readsPhoto: true,
       shader: `
 // The block's colour, and in alpha how many times it was halved.
 float4 fill(float2 p) {
   float4 block = plan();
   float cells = BLOCKS * exp2(floor(block.x * 3 + 0.5));
-  float2 slip = float2((block.w - 0.5) * 0.05, 0);
+  float2 slip = float2((block.w - 0.5) * 0.066, 0);
   float level = luma(soft(toCentre(p, cells) + slip));
   float3 colour = soft(toCentre(p, max(BLOCKS, cells / 4)) + slip);
   float tones = 30 - 18 * light;

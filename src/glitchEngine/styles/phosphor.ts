@@ -23,7 +23,7 @@ float2 curvature(float2 p) {
     {
       name: 'glass',
       cells: [100, 100],
-      smooth: true,
+      blend: 'both',
       readsPhoto: true,
       shader: `
 // The beam's deflection, the glow, and how brightly this part of the tube burns.

@@ -15,9 +15,9 @@ function cuts(drive: Drive): number[] {
     const sway = Math.sin(clock * 1.3 + index * 2);
     const angle =
       2 * Math.PI * (seeded(seed, 10) + (index + 0.7 * luck(0)) / CUTS) +
-      0.12 * motion * sway;
+      0.18 * motion * sway;
     const [x, y] = [Math.cos(angle), Math.sin(angle)];
-    const inset = 0.22 + 0.16 * luck(1) - noise * 0.07 * (index % 2);
+    const inset = 0.22 + 0.16 * luck(1) - noise * (index % 2 ? 0.08 : -0.04);
     const distance =
       (x * frame.width + y * frame.height) / 2 +
       inset * Math.hypot(x * frame.width, y * frame.height);
@@ -60,14 +60,15 @@ float2 facetTurn(float2 p) {
     {
       name: 'spectrum',
       cells: [180, 180],
-      smooth: true,
+      blend: 'both',
       readsPhoto: true,
       shader: `
 // What splitting the light adds to the picture, and in alpha the seams' sparkle.
 float4 fill(float2 p) {
   float2 turn = facetTurn(p);
   turn *= min(1, 0.024 * inversesqrt(dot(turn, turn) + 1e-9));
-  float2 spread = (turn + (p - frame / 2) * 0.012 + 0.002) * (0.27 + 0.12 * noise + 0.2 * treble);
+  float2 spread = turn + (p - frame / 2) * 0.012 + 0.001;
+  spread *= (0.0078 + 0.003 * noise + 0.005 * treble) / (length(spread) + 0.005);
   float3 green = soft(turn);
   // Red to violet. Each channel's weights sum to 1, so flat areas keep their colour.
   float3 split = soft(turn - 3 * spread) * float3(0.36, 0, 0)
@@ -79,11 +80,12 @@ float4 fill(float2 p) {
     + soft(turn + 3 * spread) * float3(0.06, 0, 0.3);
 
   // Each facet catches the light along its cut, and less so further in.
-  float4 a = step(0, first) / (1 + 14 * abs(first));
-  float4 b = step(0, second) / (1 + 14 * abs(second));
+  float4 a = step(0, first) / (1 + 10 * abs(first));
+  float4 b = step(0, second) / (1 + 10 * abs(second));
   float sparkle = drift(p * 3.5 + clock * 0.3);
-  float sheen = dot(a + b, float4(1, -0.7, 1, -0.7)) * (0.03 + 0.12 * sparkle) * (0.5 + light);
-  return float4(0.5 + 0.5 * (split - green + sheen), sparkle * sparkle);
+  float sheen = dot(a + b, float4(1, -0.7, 1, -0.7)) * (0.06 + 0.16 * sparkle + 0.04 * noise) * (0.2 + 0.6 * light + luma(green));
+  float3 fringe = mix(float3(luma(split - green)), split - green, 1.55);
+  return float4(0.5 + 0.5 * (fringe + sheen), sparkle * sparkle);
 }`,
     },
   ],

@@ -13,10 +13,10 @@ function drops({
 }: Drive): number[] {
   'worklet';
   const rings = [
-    [9, 0.5 * depth + 0.25 * noise],
-    [5, 0.1 + 0.95 * bass],
-    [13, 0.3 * depth + 0.5 * mid],
-    [19, 0.17 + 0.5 * treble],
+    [14, 0.62 * depth + 0.15 * noise],
+    [6, 0.16 + 0.8 * bass],
+    [19, 0.5 * depth + 0.35 * mid],
+    [27, 0.3 + 0.5 * treble],
   ];
   return rings.flatMap((ring, index) => {
     // Spread round the middle, where the subject usually is.
@@ -41,27 +41,29 @@ export const ripple: GlitchStyle = {
     {
       name: 'water',
       cells: [220, 220],
-      smooth: true,
+      blend: 'both',
       readsPhoto: false,
       shader: `
-// The surface's slope, how strongly it focuses, and how squarely it faces the sun.
+// How the surface bends light, how it focuses it, and how squarely it faces the sun.
 float4 fill(float2 p) {
-  float swell = dot(p, float2(6, 17)) + 1.5 * sin(p.x * 5 + seed.x * TURN) - clock * 3;
-  float2 slope = float2(0.33, 0.94) * sin(swell) * (0.05 + 0.36 * motion);
+  float swell = dot(p, float2(7, 22)) + 1.5 * sin(p.x * 5 + seed.x * TURN) - clock * 3;
+  float2 slope = float2(0.3, 0.95) * sin(swell) * (0.04 + 0.3 * motion);
+  float2 refraction = slope * 1.3;
   float focus = cos(swell) * (0.04 + 0.2 * motion);
   for (int index = 0; index < 4; index++) {
     float4 drop = drops[index];
     float2 away = p - drop.xy;
-    float radius = sqrt(dot(away, away) + 0.0002);
-    float rings = radius * drop.z;
+    float radius = sqrt(dot(away, away) + 0.0001);
     // Rings widen and fade as they travel.
-    float phase = 24 * sqrt(rings + 1) - clock * 6;
-    float height = drop.w / (1 + radius * radius * radius * (34 - 24 * noise));
-    slope += away * (height * sin(phase) / radius);
-    focus += height * cos(phase) * (0.5 + drop.z * 0.06);
+    float phase = TURN * drop.z * radius / (1 + 0.55 * radius) - clock * 6 - 1.4 * noise;
+    float height = drop.w / (1 + radius * radius * radius * (26 - 17 * noise));
+    float2 tilt = away * (height * sin(phase) / radius);
+    slope += tilt;
+    refraction += tilt * 10 / drop.z;
+    focus += height * cos(phase);
   }
-  float facing = dot(slope, float2(-0.6, -0.8)) / (0.56 + 0.5 * noise + 0.25 * motion);
-  return float4(0.5 + 0.35 * slope, 0.5 - 0.3 * focus, 0.3 + 0.5 * facing);
+  float facing = dot(slope, float2(-0.6, -0.8)) / (0.62 + 0.3 * noise + 0.15 * motion);
+  return float4(0.5 + refraction * (0.17 + 0.14 * noise + 0.08 * motion), 0.5 - 0.36 * focus, 0.4 + 0.4 * facing);
 }`,
     },
   ],
@@ -74,13 +76,13 @@ float2 bend(float2 p) {
 }
 
 float3 shade(float2 p, float2 offset, float3 seen) {
-  float focus = surface.z * 2 - 1;
-  float caustic = max(focus, 0);
-  float glint = saturate(surface.w * 9 - 6.1);
-  float3 deep = seen * float3(0.88, 0.98, 1.02) + float3(0, 0.02, 0.04);
-  float sheen = caustic * caustic * 0.3 + (surface.w - 0.3) * 0.16;
-  return deep * (1 + 0.42 * focus)
-    + (float3(0.7, 0.95, 1) * sheen + glint * glint * 0.6) * (0.5 + light);
+  // Light gathers into thin bright lines under crests, and thins out between.
+  float caustic = 0.42 / (1.22 - surface.z) - 0.6;
+  float glint = saturate(surface.w * 8 - 5.1);
+  float3 deep = seen * float3(0.93, 1.01, 1.05) + float3(0, 0.025, 0.045);
+  float sheen = caustic * 0.26 + (surface.w - 0.4) * 0.24;
+  return deep * (1 + 0.7 * caustic)
+    + (float3(0.75, 0.95, 1) * sheen + glint * glint * 0.5) * (0.45 + light);
 }
 
 float4 afterimage(float3 earlier) {

@@ -1,6 +1,6 @@
 import type {GlitchStyle} from '../style';
 
-const ROWS = 380;
+const ROWS = 300;
 
 export const broadcastStatic: GlitchStyle = {
   name: 'Static',
@@ -11,7 +11,7 @@ export const broadcastStatic: GlitchStyle = {
     {
       name: 'rows',
       cells: [1, ROWS],
-      smooth: false,
+      blend: 'none',
       readsPhoto: false,
       shader: `
 // Sync is lost on one row and creeps back over those below it.
@@ -23,21 +23,21 @@ float tear(float row, float height, float odds, float lane) {
   float recovery = 1 - fract(along);
   // Even steps rather than luck, so that no layout is left without a tear.
   float turn = fract(band * 0.382 + beat * 0.27 + seed.y);
-  float lost = saturate((odds - turn) * 9);
-  return lost * sign(luck.y - 0.45) * (0.6 + 0.4 * luck.z) * recovery * (0.3 + 0.7 * recovery);
+  float lost = saturate((odds - turn) * 12);
+  return lost * sign(luck.y - 0.45) * (0.7 + 0.3 * luck.z) * recovery * (1.4 - 0.4 * recovery);
 }
 
 // Shift, signal lost, and two numbers that lay out the row's snow.
 float4 fill(float2 p) {
   float row = floor(p.y * ${ROWS});
   float3 luck = chances(float2(row, mod(floor(clock * 20), 1024)));
-  float torn = tear(row, 42, 0.2 + 0.3 * noise + 0.3 * bass, 3) * (0.35 + 0.5 * noise + 0.4 * bass)
-    + tear(row, 11, 0.05 + 0.1 * noise + 0.25 * mid, 7) * (0.2 + 0.45 * noise);
+  float torn = tear(row, 27, 0.24 + 0.2 * noise + 0.3 * bass, 3) * (0.42 + 0.65 * noise + 0.2 * bass)
+    + tear(row, 7, 0.06 + 0.06 * noise + 0.16 * mid, 7) * (0.2 + 0.6 * noise);
   float sway = (drift(float2(p.y * 5 + clock * 0.8, 11)) - 0.5) * (0.6 * bass + 0.4 * motion);
-  float jitter = (luck.x - 0.5) * (0.02 + 0.03 * noise + 0.2 * treble + 0.12 * abs(torn));
+  float jitter = (luck.x - 0.5) * (0.02 + 0.02 * noise + 0.14 * treble * treble + 0.06 * abs(torn));
   float fade = smoothstep(0.45, 0.95, drift(float2(p.y * 9 - clock * 0.4, 17)));
-  float loss = 0.12 * depth + 0.08 * (1 - light) + fade * (0.14 + 0.24 * noise)
-    + 0.1 * noise + 0.55 * abs(torn) + pow(luck.y, 4) * (0.1 + 0.45 * treble);
+  float loss = 0.12 * depth + 0.08 * (1 - light) + fade * (0.14 + 0.14 * noise)
+    + 0.05 * noise + 0.5 * abs(torn) + pow(luck.y, 4) * (0.1 + 0.4 * treble);
   return float4(0.5 + 0.5 * (torn + sway + jitter), loss, luck.z,
                 chance(float2(row + 700, floor(luck.y * 999))));
 }`,
@@ -54,17 +54,21 @@ float2 bend(float2 p) {
 
 float3 shade(float2 p, float2 offset, float3 seen) {
   float loss = row.y;
-  float along = p.x * (55 + 70 * row.z) + row.w * 841;
+  float along = p.x * (45 + 65 * row.z) + row.w * 841;
   float flake = chance(float2(floor(along), floor(row.z * 255.5))) - 0.5;
-  float across = fract(along);
-  snow = flake * (1.6 + 20 * flake * flake) * (across - across * across);
+  float2 across = fract(float2(along, p.y * ${ROWS}));
+  float2 rounded = across - across * across;
+  snow = flake * (1.6 + 20 * flake * flake) * rounded.x
+    * mix(1, 6 * rounded.y, resolved(0.7 / ${ROWS}));
 
   float level = luma(seen);
   float ghost = luma(look(float2(offset.x * 0.4 - 0.026 - 0.022 * motion, 0)));
-  float signal = mix(level, ghost, 0.2);
+  float signal = mix(mix(level, ghost, 0.2), 0.32 + 0.4 * light, loss * loss * 0.3);
+  // A torn row takes its black level from the wrong place.
+  signal += offset.x * (0.9 + 3.2 * signal);
   float3 tint = (seen - level) * saturate(1.3 - 1.9 * loss);
   float3 cold = float3(-0.03, 0.004, 0.045) * (1.2 - light);
-  return tint + cold + (signal + snow * loss * (0.8 + 0.2 * signal));
+  return tint + cold + (signal + snow * (0.06 + 0.5 * loss));
 }
 
 float4 afterimage(float3 earlier) {

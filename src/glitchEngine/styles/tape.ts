@@ -16,7 +16,7 @@ float2 shiftOf(float4 line) {
     {
       name: 'lines',
       cells: [1, LINES],
-      smooth: false,
+      blend: 'none',
       readsPhoto: false,
       shader: `
 float band(float y, float centre, float height) {
@@ -29,12 +29,12 @@ float4 fill(float2 p) {
   float3 luck = chances(float2(line, mod(floor(clock * 15), 1024)));
   // At rest the band keeps below the middle, where faces seldom are.
   float centre = frame.y * (0.7 + 0.16 * seed.x + 0.07 * sin(clock * 0.9));
-  float tracking = band(p.y, centre, 0.035 * depth + 0.05 * noise + 0.06 * bass)
+  float tracking = band(p.y, centre, 0.05 * depth + 0.06 * noise + 0.06 * bass)
     + mid * band(p.y, frame.y * fract(seed.y * 0.5 + clock * 0.05), 0.05);
   float wobble = tracking * (0.45 + 0.5 * noise)
     * (0.5 * sin(p.y * 110 + clock * 7) + 0.35 + 0.7 * (luck.x - 0.5));
-  float flutter = (drift(float2(p.y * 4 + clock, 5)) - 0.5) * (0.08 + 0.75 * bass + 0.55 * motion)
-    + (drift(float2(p.y * 30 - clock * 3, 9)) - 0.5) * (0.025 + 0.16 * mid)
+  float flutter = (drift(float2(p.y * 4 + clock, 5)) - 0.5) * (0.08 + 1.1 * bass + 0.9 * motion)
+    + (drift(float2(p.y * 30 - clock * 3, 9)) - 0.5) * (0.025 + 0.22 * mid)
     + (luck.x - 0.5) * (0.015 + 0.2 * treble);
   float headSwitch = saturate((p.y - frame.y) / (0.04 + 0.03 * noise) + 1);
   float skew = -sqrt(headSwitch) * (0.75 + 0.25 * luck.x);
@@ -47,7 +47,7 @@ float4 fill(float2 p) {
     {
       name: 'playback',
       cells: [200, 120],
-      smooth: true,
+      blend: 'both',
       readsPhoto: true,
       shader: `
 // Colour in rgb, and in alpha the brightness with its ringing.
@@ -63,8 +63,11 @@ float4 fill(float2 p) {
   float level = luma(2.1 * a - 1.55 * b + 0.55 * c - 0.1 * d);
   float3 late = 0.16 * (a + e) + 0.24 * (b + c) + 0.2 * d;
   float streak = drift(float2(p.x * 2.5, p.y * 42) + floor(clock * 2.5)) - 0.5;
-  float3 tint = (late - luma(late)) * (1.2 - 1.5 * line.y)
-    + float3(1, -0.4, 0.9) * (streak * (0.05 + 0.15 * noise) + 0.3 * line.y);
+  // The colour's phase wanders in broad bands, which turns its hue.
+  float wander = (drift(float2(p.y * 7 - clock * 0.7, 40)) - 0.5) * (0.25 + 1.1 * noise + 0.7 * bass + motion);
+  float3 tint = (late - luma(late)) * (1.3 - 1.5 * line.y);
+  tint += (tint.brg - tint.gbr + float3(0.1, -0.03, -0.1)) * wander * 0.5
+    + float3(1, -0.4, 0.9) * (streak * (0.05 + 0.1 * noise + 0.15 * treble) + 0.3 * line.y);
   return float4(tint * 0.6 + 0.5, level * 0.5 + 0.25);
 }`,
     },

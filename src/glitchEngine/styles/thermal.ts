@@ -14,20 +14,21 @@ export const thermal: GlitchStyle = {
     '#ffd23c',
     '#fffbe6',
   ],
-  softSide: 150,
+  softSide: 140,
   common: `
-// Centred on the scene's mean. Skin of any tone is redder than it is green or
-// blue, so that share counts as heat as well as brightness does.
+// Centred on the scene's mean. Skin of any tone is redder than it is green,
+// so that share counts as heat as well as brightness does.
 float heatOf(float3 colour) {
   float level = max(luma(colour), 0);
-  float warmth = (colour.r - 0.6 * colour.g - 0.4 * colour.b) / (level + 0.25);
-  return 0.05 + 0.62 * level / (level + light + 0.04) + 0.3 * level + 0.3 * clamp(warmth, -0.15, 0.5);
+  float warmth = (colour.r - colour.g) / (level + 0.25);
+  return 0.04 + 0.56 * level / (level + light + 0.02) + 0.34 * level
+    + (0.02 + 0.42 * level * (1 - level)) * smoothstep(0.04, 0.3, warmth);
 }`,
   layers: [
     {
       name: 'air',
-      cells: [48, 72],
-      smooth: true,
+      cells: [48, 120],
+      blend: 'both',
       readsPhoto: false,
       shader: `
 // The shimmer's offset, and the heat that the air itself carries.
@@ -36,31 +37,32 @@ float4 fill(float2 p) {
   float broad = drift(rising * float2(5, 2.6)) - 0.5;
   float curl = drift(rising * float2(11, 9) + broad * 2 + 30) - 0.5;
   float fine = sin(rising.y * 130 + curl * 9);
-  float2 shimmer = float2(
-    bass * broad * 1.3 + (mid + 0.5 * motion) * curl + (0.015 + 0.06 * noise + 0.22 * treble) * fine,
-    0.6 * noise * curl);
-  shimmer.x += motion * 0.6 * (drift(float2(p.x * 2 - clock, p.y * 14)) - 0.5);
-  float plume = broad * (0.13 * depth + 0.12 * noise + 0.16 * bass) + curl * 0.16 * mid;
-  return float4(0.5 + 0.5 * shimmer, 0.5 + 2 * plume, 1);
+  float shimmer = bass * broad * 1.6 + (mid + 0.5 * motion) * curl
+    + (0.015 + 0.06 * noise + 0.2 * treble) * fine
+    + motion * 0.6 * (drift(float2(p.x * 2 - clock, p.y * 14)) - 0.5);
+  float plume = broad * (0.13 * depth + 0.06 * noise + 0.1 * bass) + curl * (0.08 * noise + 0.16 * mid)
+    + fine * 0.045 * treble;
+  plume *= min(1, 0.5 + 2 * light);
+  return float4(0.5 + 0.5 * shimmer, 0.5 + 1.6 * plume, 0, 1);
 }`,
     },
     {
       name: 'sensor',
-      cells: [150, 150],
-      smooth: true,
+      cells: [140, 140],
+      blend: 'both',
       readsPhoto: true,
       shader: `
 // Heat, how fast it changes, the brightness that edges stand out from, and the shimmer.
 float4 fill(float2 p) {
   float4 flow = air(p);
-  float2 centre = float2(flow.x * 0.04 - 0.02, 0);
-  float3 a = soft(centre + float2(-0.005, -0.005));
-  float3 b = soft(centre + float2(0.005, -0.005));
-  float3 c = soft(centre + float2(-0.005, 0.005));
-  float3 d = soft(centre + float2(0.005, 0.005));
+  float2 centre = float2(flow.x * 0.056 - 0.028, 0);
+  float3 a = soft(centre + float2(-0.007, -0.007));
+  float3 b = soft(centre + float2(0.007, -0.007));
+  float3 c = soft(centre + float2(-0.007, 0.007));
+  float3 d = soft(centre + float2(0.007, 0.007));
   float4 heats = float4(heatOf(a), heatOf(b), heatOf(c), heatOf(d));
   float heat = dot(heats, float4(0.25));
-  heat = mix(heat, smoothstep(0.12, 0.95, heat), 0.75) + (flow.z - 0.5) * 0.4;
+  heat = mix(heat, smoothstep(0.1, 0.92, heat), 0.6) + (flow.y - 0.5) * 0.5;
   return float4(heat, length(heats.xy - heats.wz) * 4, luma(a + b + c + d) * 0.2 + 0.1, flow.x);
 }`,
     },
@@ -72,7 +74,7 @@ float4 field;
 
 float2 bend(float2 p) {
   field = sensor();
-  return float2(field.w * 0.04 - 0.02, 0);
+  return float2(field.w * 0.056 - 0.028, 0);
 }
 
 float3 shade(float2 p, float2 offset, float3 seen) {
@@ -82,7 +84,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float apart = abs(fract(field.x * ISOTHERMS) - 0.5) / (field.y + 0.02);
   float isotherm = saturate(1 - apart * 2.4) * saturate(field.y * 25 - 0.4);
   float column = chance(float2(floor(p.x * 160), 0)) - 0.5;
-  return float3(field.x + edge + isotherm * 0.085 + column * (0.018 + 0.05 * treble));
+  return float3(field.x + edge + isotherm * 0.1 + column * (0.018 + 0.05 * treble));
 }
 
 float4 afterimage(float3 earlier) {
