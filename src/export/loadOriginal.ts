@@ -6,7 +6,7 @@ import {drawFitted} from '../glitchEngine/fitPhoto';
 import {sizeOf} from '../glitchEngine/geometry';
 
 /** Skia decodes at full size, and a phone has no memory for more than this. */
-export const MAX_SOURCE_MEGAPIXELS = 110;
+const MAX_SOURCE_MEGAPIXELS = 110;
 
 type Decoded = {image: SkImage} | {refusal: string};
 

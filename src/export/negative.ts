@@ -15,7 +15,7 @@ export interface Negative {
 /** Fills Review's stage with the tightest crop, on the sharpest screens. */
 const PREVIEW_SOURCE_SIDE = 1440;
 
-export const THUMBNAIL_SIDE = 192;
+const THUMBNAIL_SIDE = 192;
 
 export function openNegative(
   device: Pick<Device, 'tempFiles' | 'threads' | 'gpu'>,

@@ -1,9 +1,9 @@
 import {createStore} from 'zustand/vanilla';
-import {sizeOf, type Size} from '../glitchEngine/geometry';
+import {shortSideOf, sizeOf, type Size} from '../glitchEngine/geometry';
 import {STYLE_IDS, type StyleId} from '../glitchEngine/styleIds';
 import {renderThumbnails} from '../glitchEngine/thumbnails';
 import type {PrintOrder, Renderer} from './exportPhoto';
-import {THUMBNAIL_SIDE, type Negative} from './negative';
+import type {Negative} from './negative';
 import {renderPreview, type Preview} from './preview';
 import {takeTurns} from './turns';
 
@@ -60,7 +60,7 @@ export function createPreviewer(renderer: Renderer, negative: Negative) {
           gpu,
           {photo, trail},
           [{...recipe, styleId}],
-          THUMBNAIL_SIDE,
+          shortSideOf(sizeOf(photo)),
         ),
       )
       .then(

@@ -38,7 +38,7 @@ export function openReview(device: Device, capture: Capture) {
   let toPrepare: PrintOrder | null = null;
   let resting: ReturnType<typeof setTimeout> | undefined;
   let sending: Promise<Outcome> | null = null;
-  let lastSave = {key: '', at: -Infinity};
+  let lastSent = {key: '', savedAt: -Infinity};
   let closed = false;
 
   function expectToSend(order: PrintOrder | null): void {
@@ -47,6 +47,7 @@ export function openReview(device: Device, capture: Capture) {
   }
 
   async function deliver(order: PrintOrder, to: Destination): Promise<Outcome> {
+    lastSent = {key: fileKey(order), savedAt: -Infinity};
     progress.setState({sendingTo: to});
     const outcome = await delivery.send(order, to);
     if (outcome === 'delivered') {
@@ -54,7 +55,7 @@ export function openReview(device: Device, capture: Capture) {
       await device.tempFiles.remove(capture.originalUri);
       progress.setState({kept: true});
       if (to === 'gallery') {
-        lastSave = {key: fileKey(order), at: performance.now()};
+        lastSent.savedAt = performance.now();
       }
     }
     sending = null;
@@ -64,8 +65,8 @@ export function openReview(device: Device, capture: Capture) {
 
   const repeatsSave = (order: PrintOrder, to: Destination) =>
     to === 'gallery' &&
-    fileKey(order) === lastSave.key &&
-    performance.now() - lastSave.at < DOUBLE_TAP_MS;
+    fileKey(order) === lastSent.key &&
+    performance.now() - lastSent.savedAt < DOUBLE_TAP_MS;
 
   return {
     pictures: previewer.pictures,
@@ -73,7 +74,7 @@ export function openReview(device: Device, capture: Capture) {
 
     /** Previews the order within `stage` pixels, then prepares its file. */
     async show(order: PrintOrder, stage: Size): Promise<void> {
-      expectToSend(order);
+      expectToSend(fileKey(order) === lastSent.key ? null : order);
       const isWanted = () => toPrepare === order;
       if ((await previewer.show(order, stage)) && isWanted()) {
         resting = setTimeout(() => delivery.prepare(order, isWanted), REST_MS);

@@ -28,16 +28,6 @@ export function useSending(session: ReviewSession, order: PrintOrder) {
     onScreen.current = order;
   }, [order]);
 
-  useEffect(
-    () => () => {
-      const {current, dismiss} = notices.getState();
-      if (current?.action) {
-        dismiss();
-      }
-    },
-    [notices],
-  );
-
   return async function send(to: Destination): Promise<void> {
     const outcome = await session.send(onScreen.current, to);
     if (!outcome) {
