@@ -25,8 +25,7 @@ function pixelsOf(caption) {
 test('each control has a picture of little against much, drawn by a worklet', async () => {
   const device = createFakeDevice();
   const runtime = createRuntime();
-  device.threads.run = async (lane, job, ...args) =>
-    runtime.adopt(job)(...runtime.adopt(args));
+  device.threads.run = async (lane, ...call) => runtime.run(...call);
   await openGuide(device);
   for (const [name, little, much] of [
     ['Noise', 'Quiet', 'Loud'],

@@ -83,12 +83,13 @@ for (const [setup, {viewport, insets, textScale}] of Object.entries(SETUPS)) {
         };
       });
       await app.button('Continue').click();
+      await app.button('Back to camera').waitFor();
+      await page.evaluate(() => delete crypto.getRandomValues);
       await audit('Error', app.button('Back to camera'));
       expect(faults.splice(0)).toEqual([
         expect.stringContaining('No randomness'),
       ]);
 
-      await page.evaluate(() => delete crypto.getRandomValues);
       await app.button('Back to camera').click();
       await expect(app.button('Shutter')).toBeVisible();
     });

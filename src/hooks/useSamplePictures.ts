@@ -27,41 +27,49 @@ export function sampleRecipe(
   };
 }
 
-function drawSamples(
+function drawSample(
   gpu: Gpu,
   photo: SkImage,
-  recipes: Recipe[],
+  recipe: Recipe,
   shortSide: number,
-): string[] {
+): string {
   'worklet';
   const side = Math.min(shortSide, shortSideOf(sizeOf(photo)));
-  return recipes.flatMap(recipe =>
-    withDisposal(own => {
-      // A trail shows at any motion reading, so a still example must get none.
-      const trail =
-        recipe.controls.motion > 0 ? own(sweepTrail(gpu, photo)) : null;
-      return renderThumbnails(gpu, {photo, trail}, [recipe], side);
-    }),
-  );
+  return withDisposal(own => {
+    // A trail shows at any motion reading, so a still example must get none.
+    const trail =
+      recipe.controls.motion > 0 ? own(sweepTrail(gpu, photo)) : null;
+    return renderThumbnails(gpu, {photo, trail}, [recipe], side)[0];
+  });
 }
 
+/** One job a picture, so that each shows when it is ready and none holds the lane. */
 async function renderSamples(
   {threads, gpu}: Device,
   recipes: Recipe[],
   shortSide: number,
-): Promise<string[]> {
+  onProgress: (uris: string[]) => void,
+): Promise<void> {
   const photo = await loadData(sampleScene, data =>
     withDisposal(own => Skia.Image.MakeImageFromEncoded(own(data))),
   );
   if (!photo) {
-    throw new Error("The sample scene couldn't be decoded");
+    return;
   }
-  return threads
-    .run('preview', drawSamples, gpu, photo, recipes, shortSide)
-    .finally(() => photo.dispose());
+  try {
+    const uris: string[] = [];
+    for (const recipe of recipes) {
+      uris.push(
+        await threads.run('preview', drawSample, gpu, photo, recipe, shortSide),
+      );
+      onProgress([...uris]);
+    }
+  } finally {
+    photo.dispose();
+  }
 }
 
-/** The sample scene as the engine draws each recipe. Empty until it is drawn. */
+/** The sample scene as the engine draws each recipe. The list fills in order. */
 export function useSamplePictures(
   recipes: Recipe[],
   shortSide: number,
@@ -70,7 +78,7 @@ export function useSamplePictures(
   const [uris, setUris] = useState<string[]>([]);
   useEffect(() => {
     // A page reads as well without its illustrations, so their frames stay plain.
-    renderSamples(device, recipes, shortSide).then(setUris, () => {});
+    renderSamples(device, recipes, shortSide, setUris).catch(() => {});
   }, [device, recipes, shortSide]);
   return uris;
 }
