@@ -34,7 +34,7 @@ function drawStyle(photo, parts) {
   });
   const drive = driveFor(makeRecipe({light}), sizeOf(photo));
   const uniforms = [...preludeUniforms(drive), 1, 1];
-  const inputs = [imageShader(photo), imageShader(trail)];
+  const inputs = [photo, trail].map(image => imageShader(image, 'smooth'));
   return readRgba(
     renderImage(testGpu, sizeOf(photo), on =>
       shadeCanvas(on, {sksl, uniforms, inputs}),

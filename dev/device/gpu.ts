@@ -13,9 +13,20 @@ if (!context) {
 
 const uploader = CanvasKit.MakeRenderTarget(context, 1, 1)!;
 
+const pixelsOf = (width: number, height: number) => ({
+  width,
+  height,
+  colorType: CanvasKit.ColorType.RGBA_8888,
+  alphaType: CanvasKit.AlphaType.Premul,
+});
+
 export const gpu: Gpu = {
   makeSurface(width, height) {
-    const surface = CanvasKit.MakeRenderTarget(context, width, height);
+    // MakeRenderTarget would add mipmaps, which a phone's surfaces don't have.
+    const surface = uploader.makeSurface({
+      ...pixelsOf(width, height),
+      colorSpace: CanvasKit.ColorSpace.SRGB,
+    });
     return surface && new JsiSkSurface(CanvasKit, surface);
   },
   threadId: () => 0,
@@ -33,11 +44,9 @@ export function uploadTexture(source: HTMLCanvasElement): SkImage {
   return new JsiSkImage(
     CanvasKit,
     // WebGL uploads a canvas as it does an image; CanvasKit's types omit that.
-    uploader.makeImageFromTextureSource(source as unknown as HTMLImageElement, {
-      width: source.width,
-      height: source.height,
-      colorType: CanvasKit.ColorType.RGBA_8888,
-      alphaType: CanvasKit.AlphaType.Premul,
-    })!,
+    uploader.makeImageFromTextureSource(
+      source as unknown as HTMLImageElement,
+      pixelsOf(source.width, source.height),
+    )!,
   );
 }

@@ -6,6 +6,7 @@ import type {ContextCues} from '../ambient/cues';
 import type {Device} from '../device/device';
 import {advanceClock} from '../glitchEngine/clock';
 import {nudgesFrom} from '../glitchEngine/nudges';
+import {followPitch} from '../glitchEngine/pitch';
 import type {Recipe} from '../glitchEngine/recipe';
 import {drawSeed, photoId} from '../glitchEngine/signature';
 import {createViewfinder} from '../glitchEngine/viewfinder';
@@ -45,6 +46,7 @@ export function createLiveView(
   const lens = createLens(device, viewfinder.onFrame);
   let seed = drawSeed(device.randomBits(), readCues());
   let clock = 0;
+  let pitch = 0;
   let tickedAt = 0;
 
   function readCues(): ContextCues {
@@ -58,14 +60,16 @@ export function createLiveView(
     exact?: Partial<ControlState>,
   ): Recipe {
     const controls = {...controlsOf(senses.store.getState()), ...exact};
-    return {...look, seed, clock, controls, nudges: nudgesFrom(cues)};
+    return {...look, seed, clock, pitch, controls, nudges: nudgesFrom(cues)};
   }
 
   function tick(): void {
     const now = performance.now();
+    const controls = controlsOf(senses.store.getState());
+    const elapsedSeconds = (now - tickedAt) / 1000;
+    pitch = followPitch(pitch, controls, elapsedSeconds);
     if (!preferences().reduceMotion) {
-      const controls = controlsOf(senses.store.getState());
-      clock = advanceClock(clock, controls, (now - tickedAt) / 1000);
+      clock = advanceClock(clock, controls, elapsedSeconds);
     }
     tickedAt = now;
   }

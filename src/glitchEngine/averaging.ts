@@ -31,7 +31,7 @@ function drawStep(canvas: SkCanvas, image: SkImage, size: Size): void {
     shadeCanvas(canvas, {
       sksl: AVERAGE,
       uniforms: [image.width() / size.width, image.height() / size.height],
-      inputs: [own(imageShader(image))],
+      inputs: [own(imageShader(image, 'smooth'))],
     }),
   );
 }

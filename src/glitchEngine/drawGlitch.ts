@@ -48,13 +48,13 @@ export function drawGlitch(
   );
 
   withDisposal(own => {
-    const inputs = [own(imageShader(photo))];
+    const inputs = [own(imageShader(photo, 'mirrored'))];
     if (program.softSide) {
       const softSize = withShortSide(size, program.softSide);
       const soft = renderScratch(gpu, 'soft', softSize, on =>
         drawAveraged(on, gpu, photo, softSize),
       );
-      inputs.push(own(imageShader(own(soft))));
+      inputs.push(own(imageShader(own(soft), 'mirrored')));
     }
     program.layers.forEach(({name, cells, blend, sksl}) => {
       const layerSize = {
@@ -64,7 +64,9 @@ export function drawGlitch(
       const layer = renderScratch(gpu, name, layerSize, on =>
         shadeCanvas(on, {sksl, uniforms, inputs}),
       );
-      inputs.push(own(imageShader(own(layer), blend !== 'none')));
+      inputs.push(
+        own(imageShader(own(layer), blend === 'none' ? 'nearest' : 'smooth')),
+      );
     });
 
     const trailSize = trail ? sizeOf(trail) : frame;
@@ -73,7 +75,11 @@ export function drawGlitch(
       trailSize.height / frame.height,
     );
     inputs.push(
-      own(trail ? imageShader(trail) : Skia.Shader.MakeColor(Skia.Color(0))),
+      own(
+        trail
+          ? imageShader(trail, 'smooth')
+          : Skia.Shader.MakeColor(Skia.Color(0)),
+      ),
     );
     canvas.save();
     canvas.clipRect({x: 0, y: 0, ...size}, ClipOp.Intersect, false);

@@ -43,11 +43,6 @@ export function seeded(seed: number, index: number): number {
   /* eslint-enable no-bitwise */
 }
 
-export function contrastGain(light: number): number {
-  'worklet';
-  return 0.8 + 0.6 * light;
-}
-
 export function driveFor(recipe: Recipe, size: Size): Drive {
   'worklet';
   const {controls, nudges, strength} = recipe;

@@ -31,15 +31,15 @@ function effectFor(sksl: string): SkRuntimeEffect {
   return effect;
 }
 
-/** Reads past an edge are mirrored, so edges are never blank or wrapped. */
-export function imageShader(image: SkImage, smooth = true): SkShader {
+/** `mirrored` is smooth too, and shows more picture past an edge, not a smear. */
+export function imageShader(
+  image: SkImage,
+  reads: 'nearest' | 'smooth' | 'mirrored',
+): SkShader {
   'worklet';
-  return image.makeShaderOptions(
-    TileMode.Mirror,
-    TileMode.Mirror,
-    smooth ? FilterMode.Linear : FilterMode.Nearest,
-    MipmapMode.None,
-  );
+  const tiling = reads === 'mirrored' ? TileMode.Mirror : TileMode.Clamp;
+  const filter = reads === 'nearest' ? FilterMode.Nearest : FilterMode.Linear;
+  return image.makeShaderOptions(tiling, tiling, filter, MipmapMode.None);
 }
 
 /** Runs a shader over the canvas's whole clip. */

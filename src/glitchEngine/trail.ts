@@ -28,6 +28,7 @@ uniform shader present;
 uniform shader earlier;
 
 const float SHAKE = 1.5;
+const float GRAIN = 0.025;
 
 float beyond(float3 colour, float3 a, float3 b, float3 c, float3 d, float3 e) {
   float3 low = min(min(min(a, b), min(c, d)), e);
@@ -40,13 +41,16 @@ half4 main(float2 xy) {
   float2 up = float2(SHAKE, -SHAKE);
   float3 now = present.eval(xy).rgb;
   float3 was = earlier.eval(xy).rgb;
+  if (distance(now, was) < GRAIN) {
+    return half4(0);
+  }
   float gone = beyond(was, now,
     present.eval(xy + SHAKE).rgb, present.eval(xy - SHAKE).rgb,
     present.eval(xy + up).rgb, present.eval(xy - up).rgb);
   float came = beyond(now, was,
     earlier.eval(xy + SHAKE).rgb, earlier.eval(xy - SHAKE).rgb,
     earlier.eval(xy + up).rgb, earlier.eval(xy - up).rgb);
-  return half4(float4(was, 1) * smoothstep(0.025, 0.12, min(gone, came)));
+  return half4(float4(was, 1) * smoothstep(GRAIN, 0.12, min(gone, came)));
 }`;
 
 export interface TrailStep {
@@ -71,14 +75,16 @@ export function advanceTrail(gpu: Gpu, step: TrailStep): SkImage {
         shadeCanvas(canvas, {
           sksl: FADE,
           uniforms: [Math.exp(-step.elapsedMs / FADE_MS)],
-          inputs: [own(imageShader(trail, false))],
+          inputs: [own(imageShader(trail, 'nearest'))],
         });
       }
       turnCanvas(canvas, size, hold);
       shadeCanvas(canvas, {
         sksl: STAMP,
         uniforms: [],
-        inputs: [own(imageShader(present)), own(imageShader(earlier))],
+        inputs: [present, earlier].map(frame =>
+          own(imageShader(frame, 'smooth')),
+        ),
         blendMode: BlendMode.SrcOver,
       });
     }),

@@ -5,7 +5,7 @@ export const MAX_TRAIL_OPACITY = 0.5;
 
 export const LIMIT_OFFSET = `
 float2 within(float2 offset, float limit) {
-  return offset * saturate(limit * inversesqrt(dot(offset, offset) + 1e-12));
+  return offset * saturate(limit / sqrt(dot(offset, offset) + 1e-12));
 }`;
 
 /**
@@ -53,7 +53,7 @@ half4 main(float2 xy) {
   float3 colour = saturate(shade(here, offset, seen));
 
   float4 trail = trailMap.eval(source * trailScale);
-  float3 earlier = toned(trail * (1 / max(trail.a, 0.001)));
+  float3 earlier = trail.rgb * (gain / (trail.a + 1e-5)) + black;
   float4 ghost = afterimage(earlier);
   float opacity = ${MAX_TRAIL_OPACITY} * saturate(ghost.a * trail.a);
   return half4(holdColour(mix(colour, saturate(ghost.rgb), opacity),

@@ -1,4 +1,4 @@
-import {contrastGain, seeded, type Drive} from '../drive';
+import {seeded, type Drive} from '../drive';
 import {shortSideOf} from '../geometry';
 import {MAX_DISPLACEMENT} from './bounds';
 
@@ -14,6 +14,7 @@ uniform float reach;   // the furthest that a read may go
 uniform float noise;   // 0 to about 1, after the strength's curve
 uniform float light;
 uniform float gain;    // contrast, which every read of the photo has had
+uniform float black;   // where that gain puts black, pivoting on the light
 uniform float motion;
 uniform float bass;    // each band is 0 in a quiet room, and at most 1
 uniform float mid;
@@ -64,6 +65,7 @@ float resolved(float pitch) {
 
 export function preludeUniforms(drive: Drive): number[] {
   'worklet';
+  const gain = 0.8 + 0.6 * drive.light;
   const salt = (index: number) =>
     Math.floor(seeded(drive.seed, index) * 2048) / 2048;
   return [
@@ -78,7 +80,8 @@ export function preludeUniforms(drive: Drive): number[] {
     ),
     drive.noise,
     drive.light,
-    contrastGain(drive.light),
+    gain,
+    drive.light * (1 - gain),
     drive.motion,
     drive.bass,
     drive.mid,

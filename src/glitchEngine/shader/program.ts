@@ -71,7 +71,7 @@ function assemble(code: string, inputs: Input[], limit: string | null): string {
     code,
     ...inputs.map(input => `uniform shader ${input.map};`),
     'float2 here;',
-    'float3 toned(float4 colour) { return (colour.rgb - light) * gain + light; }',
+    'float3 toned(float4 colour) { return colour.rgb * gain + black; }',
     LIMIT_OFFSET,
     ...readable.map(
       input => `${input.reader} { return ${input.read(limit ?? '0')}; }`,

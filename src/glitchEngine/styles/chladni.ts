@@ -9,13 +9,14 @@ function modes({seed, pitch}: Drive): number[] {
   // Modes of one frequency ring together, and that makes the ornate figures.
   const first = 0.05 + 0.25 * seeded(seed, 11);
   const second = 0.45 + 0.3 * seeded(seed, 12);
-  const share = seeded(seed, 13) - 0.5;
+  // In step with the first, the second would only round it into plain rings.
+  const share = -0.15 - 0.85 * seeded(seed, 13);
   return [first, second]
     .flatMap(angle => [
       frequency * Math.sin(angle),
       frequency * Math.cos(angle),
     ])
-    .concat(share + 0.35 * Math.sign(share));
+    .concat(share);
 }
 
 export const chladni: GlitchStyle = {
@@ -81,7 +82,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float2 inGrain = fract(at) - 0.4 - 0.2 * luck.yz;
   float shape = mix(0.63, saturate(2.6 - dot(inGrain * inGrain, 7 + 11 * luck.zy * luck.zy)), resolved(1.3 / GRAINS));
   float grain = shape * step(luck.x + 0.002, metal.z * metal.z);
-  float3 sand = mix(float3(1.05, 0.97, 0.78), float3(0.8, 0.56, 0.24), saturate(seen.g * light * 1.8 - 0.25));
+  float3 sand = mix(float3(1.05, 0.97, 0.78), float3(0.7, 0.46, 0.18), saturate(seen.g * (3 + 2 * light) - 2.6));
   float lit = (0.82 + 0.25 * luck.y - 0.4 * inGrain.y) * min(1, 0.22 + 2 * light);
   return mix(seen * (0.4 + metal.w), sand * lit, grain);
 }

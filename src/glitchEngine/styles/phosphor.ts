@@ -1,4 +1,11 @@
+import type {Drive} from '../drive';
 import type {GlitchStyle} from '../style';
+
+/** A dark room drives the tube hard, and a bright one holds its mid-tones down. */
+function circuit({light, motion}: Drive): number[] {
+  'worklet';
+  return [1 / (0.1 + 1.2 * light + 4 * light * light), 0.24 + 0.14 * motion];
+}
 
 export const phosphor: GlitchStyle = {
   name: 'Phosphor',
@@ -6,23 +13,25 @@ export const phosphor: GlitchStyle = {
   guide:
     'Noise bends the beams and rolls hum bars down the tube. Light sets the gain, so a dark room is lifted most. Motion bulges the glass and leaves a long afterglow.',
   palette: ['#010607', '#04402f', '#14a257', '#7bf296', '#f4ffe6'],
-  softSide: 120,
+  softSide: 180,
+  uniforms: circuit,
   common: `
-// The darker the room, the harder the tube is driven.
+uniform float slope;
+uniform float bulge;
+
 float excite(float3 colour) {
-  float level = max(dot(colour, float3(0.36, 0.5, 0.14)), 0);
-  float knee = 0.1 + 14 * light * light * light;
-  return level * (1 + knee) / (level + knee);
+  float level = saturate(dot(colour, float3(0.36, 0.5, 0.14)));
+  return level * slope / (level * slope + 1 - level);
 }
 
 float2 curvature(float2 p) {
   float2 q = p / frame - 0.5;
-  return q * (dot(q, q) - 0.36) * (0.24 + 0.14 * motion);
+  return q * (dot(q, q) - 0.36) * bulge;
 }`,
   layers: [
     {
       name: 'glass',
-      cells: [100, 100],
+      cells: [64, 100],
       blend: 'both',
       readsPhoto: true,
       shader: `
@@ -33,7 +42,7 @@ float4 fill(float2 p) {
       + mid * 0.8 * (drift(float2(p.y * 13 - clock * 1.5, 3)) - 0.5)
       + treble * 0.26 * sin(p.y * 105 + clock * 9) * drift(float2(p.y * 6, 8)),
     noise * 0.5 * (drift(p * float2(4, 3) + float2(clock * 0.6, 20)) - 0.5)
-      + treble * 0.06 * sin(p.x * 90 + p.y * 20));
+      + treble * 0.06 * sin(p.x * 60 + p.y * 20));
   float2 centre = curvature(p) + pull * 0.03;
   float glow = 0;
   for (int tap = 0; tap < 8; tap++) {
@@ -69,7 +78,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float gap = off * off * (3 - 2 * off);
   beam = 1 - gap * mix(0.95, 0.5 * gap, min(level, 1));
   float mask = (abs(fract(p.x * MASK) - 0.5) - 0.25) * 0.4 * resolved(1 / MASK);
-  return float3((level * beam * (1.13 + mask) + tube.z * 0.36 + 0.06 * beam) * tube.w);
+  return float3((level * beam * (1.05 + mask) + tube.z * 0.42 + 0.06 * beam) * tube.w);
 }
 
 // Only what was brighter glows on.

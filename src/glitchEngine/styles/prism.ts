@@ -1,34 +1,31 @@
 import {seeded, type Drive} from '../drive';
 import type {GlitchStyle} from '../style';
 
-const CUTS = 8;
-
 /**
- * Straight cuts round a flat middle, like the table of a gem. Gives each cut's
- * normal and distance, then how it turns the light beyond it, a list at a time.
+ * Four pairs of parallel cuts leave a flat middle, like the table of a gem. For
+ * each pair: its direction, middle and half width, and how far it turns light.
  */
 function cuts(drive: Drive): number[] {
   'worklet';
   const {frame, seed, clock, depth, noise, motion, bass, mid} = drive;
-  const all = Array.from({length: CUTS}, (_, index) => {
+  const pairs = [0, 1, 2, 3].map(index => {
     const luck = (which: number) => seeded(seed, 20 + index * 4 + which);
     const sway = Math.sin(clock * 1.3 + index * 2);
+    const odd = index % 2 === 1;
     const angle =
-      2 * Math.PI * (seeded(seed, 10) + (index + 0.7 * luck(0)) / CUTS) +
-      0.18 * motion * sway;
+      Math.PI * (seeded(seed, 10) + (index + 0.6 * luck(0)) / 4) +
+      (0.16 * motion + 0.05 * mid) * sway;
     const [x, y] = [Math.cos(angle), Math.sin(angle)];
-    const inset = 0.22 + 0.16 * luck(1) - noise * (index % 2 ? 0.08 : -0.04);
-    const distance =
-      (x * frame.width + y * frame.height) / 2 +
-      inset * Math.hypot(x * frame.width, y * frame.height);
-    const heading = angle + (luck(2) - 0.5) * 2 + mid * sway;
-    const turn =
-      (index % 2 ? 1 : -1) *
-      (0.7 + 0.5 * luck(3)) *
-      (0.014 * depth + 0.004 * noise + 0.012 * bass);
-    return [x, y, distance, turn * Math.cos(heading), turn * Math.sin(heading)];
+    const extent = Math.hypot(x * frame.width, y * frame.height);
+    return [
+      x,
+      y,
+      x * frame.width * 0.5 + y * frame.height * 0.45 + 0.1 * (luck(1) - 0.5),
+      extent * (0.27 + 0.1 * luck(2) + noise * (odd ? -0.1 : 0.03)),
+      (odd ? -0.8 : 1) * (0.8 + 0.4 * luck(3)) * (0.016 * depth + 0.012 * bass),
+    ];
   });
-  return all[0].flatMap((_, field) => all.map(cut => cut[field]));
+  return pairs[0].flatMap((_, field) => pairs.map(pair => pair[field]));
 }
 
 export const prism: GlitchStyle = {
@@ -36,37 +33,33 @@ export const prism: GlitchStyle = {
   hint: 'Cut glass that splits edges into rainbows',
   guide:
     'Noise tilts the facets and widens the spectrum. Light brightens the seams. Motion turns the glass and leaves split reflections.',
-  softSide: 240,
+  softSide: 200,
   uniforms: cuts,
   common: `
-uniform float4 normalX[2];
-uniform float4 normalY[2];
-uniform float4 distances[2];
-uniform float4 turnX[2];
-uniform float4 turnY[2];
+uniform float4 acrossX;
+uniform float4 acrossY;
+uniform float4 middles;
+uniform float4 halfWidths;
+uniform float4 turns;
 
-// How far this point lies beyond each cut.
-float4 first;
-float4 second;
+float4 beyond;
 
 float2 facetTurn(float2 p) {
-  first = normalX[0] * p.x + normalY[0] * p.y - distances[0];
-  second = normalX[1] * p.x + normalY[1] * p.y - distances[1];
-  float4 a = step(0, first);
-  float4 b = step(0, second);
-  return float2(dot(a, turnX[0]) + dot(b, turnX[1]), dot(a, turnY[0]) + dot(b, turnY[1]));
+  float4 across = acrossX * p.x + acrossY * p.y - middles;
+  beyond = abs(across) - halfWidths;
+  float4 turn = step(0, beyond) * clamp(across * 99, -1, 1) * turns;
+  return float2(dot(turn, acrossX), dot(turn, acrossY));
 }`,
   layers: [
     {
       name: 'spectrum',
-      cells: [180, 180],
+      cells: [150, 150],
       blend: 'both',
       readsPhoto: true,
       shader: `
 // What splitting the light adds to the picture, and in alpha the seams' sparkle.
 float4 fill(float2 p) {
   float2 turn = facetTurn(p);
-  turn *= min(1, 0.024 * inversesqrt(dot(turn, turn) + 1e-9));
   float2 spread = turn + (p - frame / 2) * 0.012 + 0.001;
   spread *= (0.0078 + 0.003 * noise + 0.005 * treble) / (length(spread) + 0.005);
   float3 green = soft(turn);
@@ -80,12 +73,11 @@ float4 fill(float2 p) {
     + soft(turn + 3 * spread) * float3(0.06, 0, 0.3);
 
   // Each facet catches the light along its cut, and less so further in.
-  float4 a = step(0, first) / (1 + 10 * abs(first));
-  float4 b = step(0, second) / (1 + 10 * abs(second));
+  float4 catches = step(0, beyond) / (1 + 8 * abs(beyond));
   float sparkle = drift(p * 3.5 + clock * 0.3);
-  float sheen = dot(a + b, float4(1, -0.7, 1, -0.7)) * (0.06 + 0.16 * sparkle + 0.04 * noise) * (0.2 + 0.6 * light + luma(green));
+  float sheen = dot(catches, float4(1, -0.7, 1, -0.7)) * (0.09 + 0.17 * sparkle + 0.06 * noise) * (0.2 + 0.6 * light + luma(green));
   float3 fringe = mix(float3(luma(split - green)), split - green, 1.55);
-  return float4(0.5 + 0.5 * (fringe + sheen), sparkle * sparkle);
+  return float4(0.5 + 0.5 * (fringe + sheen), (0.18 + sparkle * sparkle) * (0.55 + 0.6 * light));
 }`,
     },
   ],
@@ -93,19 +85,18 @@ float4 fill(float2 p) {
 float3 fringe;
 
 float2 bend(float2 p) {
-  float2 turn = facetTurn(p);
-  return turn * min(1, 0.024 * inversesqrt(dot(turn, turn) + 1e-9));
+  return facetTurn(p);
 }
 
 float3 shade(float2 p, float2 offset, float3 seen) {
   float4 split = spectrum();
   fringe = split.rgb * 2 - 1;
-  float4 near = min(abs(first), abs(second));
-  float seam = saturate(1 - min(min(near.x, near.y), min(near.z, near.w)) * min(480, pixels * 0.7));
-  return mix(seen + fringe, float3(1), seam * (0.18 + split.a) * (0.5 + 0.6 * light));
+  float4 near = abs(beyond);
+  float seam = saturate(1 - min(min(near.x, near.y), min(near.z, near.w)) * 400);
+  return seen + fringe + seam * split.a;
 }
 
 float4 afterimage(float3 earlier) {
-  return float4(earlier + 2 * fringe, 1 + motion);
+  return float4(earlier + fringe, 1 + motion);
 }`,
 };

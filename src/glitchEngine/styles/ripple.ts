@@ -40,7 +40,7 @@ export const ripple: GlitchStyle = {
   layers: [
     {
       name: 'water',
-      cells: [220, 220],
+      cells: [190, 190],
       blend: 'both',
       readsPhoto: false,
       shader: `

@@ -14,7 +14,7 @@ export const thermal: GlitchStyle = {
     '#ffd23c',
     '#fffbe6',
   ],
-  softSide: 140,
+  softSide: 180,
   common: `
 // Centred on the scene's mean. Skin of any tone is redder than it is green,
 // so that share counts as heat as well as brightness does.
@@ -48,18 +48,18 @@ float4 fill(float2 p) {
     },
     {
       name: 'sensor',
-      cells: [140, 140],
+      cells: [120, 120],
       blend: 'both',
       readsPhoto: true,
       shader: `
 // Heat, how fast it changes, the brightness that edges stand out from, and the shimmer.
 float4 fill(float2 p) {
   float4 flow = air(p);
-  float2 centre = float2(flow.x * 0.056 - 0.028, 0);
-  float3 a = soft(centre + float2(-0.007, -0.007));
-  float3 b = soft(centre + float2(0.007, -0.007));
-  float3 c = soft(centre + float2(-0.007, 0.007));
-  float3 d = soft(centre + float2(0.007, 0.007));
+  float2 centre = float2(flow.x * 0.06 - 0.03, 0);
+  float3 a = soft(centre + float2(-0.0055, -0.0055));
+  float3 b = soft(centre + float2(0.0055, -0.0055));
+  float3 c = soft(centre + float2(-0.0055, 0.0055));
+  float3 d = soft(centre + float2(0.0055, 0.0055));
   float4 heats = float4(heatOf(a), heatOf(b), heatOf(c), heatOf(d));
   float heat = dot(heats, float4(0.25));
   heat = mix(heat, smoothstep(0.1, 0.92, heat), 0.6) + (flow.y - 0.5) * 0.5;
@@ -74,7 +74,7 @@ float4 field;
 
 float2 bend(float2 p) {
   field = sensor();
-  return float2(field.w * 0.056 - 0.028, 0);
+  return float2(field.w * 0.06 - 0.03, 0);
 }
 
 float3 shade(float2 p, float2 offset, float3 seen) {
