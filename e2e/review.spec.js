@@ -1,3 +1,4 @@
+import {setTextScale} from './accessibility/phoneSettings';
 import {makePng} from './support/media';
 import {difference, meanColour, paintPicture} from './support/pictures';
 import {expect, test} from './support/test';
@@ -202,4 +203,24 @@ test('after a refusal, a full disk and a cancelled share, the shot still saves',
   expect((await app.download()).width).toBe(1224);
   await expect(page.getByText('Saved', {exact: true})).toBeVisible();
   expect(await app.tempFiles()).toEqual([]);
+});
+
+test('on a small phone with large text, the photo keeps half the height while the options scroll', async ({
+  app,
+  page,
+}) => {
+  await setTextScale(page, 2);
+  await app.open();
+  await shoot(app, page);
+  await page.setViewportSize({width: 320, height: 568});
+  const photo = page.getByLabel('Photo', {exact: true});
+  await expect
+    .poll(async () => (await photo.boundingBox()).height)
+    .toBeCloseTo(284, 0);
+  await expect(app.button('Static')).toBeInViewport({ratio: 1});
+
+  await choose(page, 'PNG');
+  for (const part of [photo, ...['Discard', 'Share', 'Save'].map(app.button)]) {
+    await expect(part).toBeInViewport({ratio: 1});
+  }
 });

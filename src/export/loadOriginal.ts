@@ -8,8 +8,6 @@ import {sizeOf} from '../glitchEngine/geometry';
 /** Skia decodes at full size, and a phone has no memory for more than this. */
 const MAX_SOURCE_MEGAPIXELS = 110;
 
-type Decoded = {image: SkImage} | {refusal: string};
-
 /** On the CPU, since the GPU draws an oversized source blank. */
 function reduceToTextureLimit(source: SkImage): SkImage | null {
   'worklet';
@@ -29,27 +27,28 @@ function reduceToTextureLimit(source: SkImage): SkImage | null {
   );
 }
 
-function decode(data: SkData): Decoded {
+function decode(data: SkData): SkImage {
   'worklet';
+  // This reads only the header. Its size is already the upright one.
+  const encoded = Skia.Image.MakeImageFromEncoded(data);
+  if (!encoded) {
+    throw new Error("The photo's file is damaged, or isn't a JPEG or PNG");
+  }
   return withDisposal(own => {
-    // This reads only the header. Its size is already the upright one.
-    const encoded = Skia.Image.MakeImageFromEncoded(data);
-    if (!encoded) {
-      return {refusal: "The photo's file is damaged, or isn't a JPEG or PNG"};
-    }
     const {width, height} = sizeOf(own(encoded));
     if (width * height > MAX_SOURCE_MEGAPIXELS * 1e6) {
-      return {
-        refusal: `The photo is ${width} × ${height} pixels, over the limit of ${MAX_SOURCE_MEGAPIXELS} megapixels`,
-      };
+      throw new Error(
+        `The photo is ${width} × ${height} pixels, over the limit of ${MAX_SOURCE_MEGAPIXELS} megapixels`,
+      );
     }
     const image =
       Math.max(width, height) > MAX_TEXTURE_SIDE
         ? reduceToTextureLimit(encoded)
         : encoded.makeNonTextureImage();
-    return image
-      ? {image}
-      : {refusal: "The photo's file is damaged, or memory is short"};
+    if (!image) {
+      throw new Error("The photo's file is damaged, or memory is short");
+    }
+    return image;
   });
 }
 
@@ -67,13 +66,7 @@ export async function loadOriginal(
   const data = await device.tempFiles.read(uri).catch(() => {
     throw new Error("The photo's file couldn't be read");
   });
-  try {
-    const decoded = await device.threads.run('preview', decode, data);
-    if ('refusal' in decoded) {
-      throw new Error(decoded.refusal);
-    }
-    return decoded.image;
-  } finally {
-    data.dispose();
-  }
+  return device.threads
+    .run('preview', decode, data)
+    .finally(() => data.dispose());
 }

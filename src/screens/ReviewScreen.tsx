@@ -33,7 +33,7 @@ function Review({taken}: ReviewProps) {
   const {source, thumbnails, fault} = pictures;
   return (
     <Ground tone="ink" onAccessibilityEscape={leaving.goBack}>
-      <ShotHeader capture={restyling.shown} />
+      <ShotHeader restyling={restyling} />
       <Stage
         pictures={pictures}
         size={stage}

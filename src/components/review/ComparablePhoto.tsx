@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Image, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import type {Preview} from '../../export/preview';
 import type {Size} from '../../glitchEngine/geometry';
@@ -45,11 +45,7 @@ export function ComparablePhoto({preview, stage}: ComparablePhotoProps) {
       <View style={[StyleSheet.absoluteFill, styles.print]}>
         <SteadyImage uri={preview.processedUri} />
         <Animated.View style={[StyleSheet.absoluteFill, fading]}>
-          <Image
-            source={{uri: preview.originalUri}}
-            resizeMode="stretch"
-            style={StyleSheet.absoluteFill}
-          />
+          <SteadyImage uri={preview.originalUri} />
         </Animated.View>
         {comparing && (
           <View style={styles.tag}>
@@ -68,7 +64,8 @@ const styles = StyleSheet.create({
   print: {pointerEvents: 'none', boxShadow: `0 0 0 1px ${onInk.hairline}`},
   tag: {
     alignSelf: 'center',
-    marginTop: space.m,
+    // Clear of a poster's margin.
+    marginTop: '9%',
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radius.pill,

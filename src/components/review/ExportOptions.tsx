@@ -14,6 +14,7 @@ import {shortfallNote} from '../../export/sizeNote';
 import type {Size} from '../../glitchEngine/geometry';
 import {useStores} from '../../providers/StoresProvider';
 import {space} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
 import {RadioGroup} from '../common/RadioGroup';
 import {SwitchRow} from '../common/SwitchRow';
 import {layout as shared} from './layout';
@@ -45,52 +46,72 @@ interface ExportOptionsProps {
 export function ExportOptions({source, largestStill}: ExportOptionsProps) {
   const {update, ...prefs} = useStore(useStores().exportPrefs);
   const hasCaption = prefs.layout !== 'picture';
+  const shortfall =
+    source && shortfallNote(source, prefs.quality, largestStill);
   return (
     <View style={[shared.column, styles.options]}>
-      <RadioGroup
-        label="Layout"
-        options={named(LAYOUTS)}
-        value={prefs.layout}
-        onChange={layout => update({layout})}
-      />
-      <SwitchRow
-        label="Context line"
-        description={
-          hasCaption
-            ? 'Date, time, moon phase and heading'
-            : 'Needs the sound strip or poster layout'
-        }
-        disabled={!hasCaption}
-        value={hasCaption && prefs.contextLine}
-        onChange={contextLine => update({contextLine})}
-      />
-      <RadioGroup
-        label="Crop"
-        options={named(CROPS)}
-        value={prefs.crop}
-        onChange={crop => update({crop})}
-      />
-      <RadioGroup
-        label="Quality"
-        description={
-          source
-            ? shortfallNote(source, prefs.quality, largestStill)
-            : undefined
-        }
-        options={named(QUALITIES)}
-        value={prefs.quality}
-        onChange={quality => update({quality})}
-      />
-      <RadioGroup
-        label="Format"
-        options={named(FORMATS)}
-        value={prefs.format}
-        onChange={format => update({format})}
-      />
+      <View style={styles.option}>
+        <RadioGroup
+          label="Layout"
+          options={named(LAYOUTS)}
+          value={prefs.layout}
+          onChange={layout => update({layout})}
+        />
+      </View>
+      <View style={[styles.option, styles.lowered]}>
+        <SwitchRow
+          label="Context line"
+          description={
+            hasCaption
+              ? 'Date, time, moon phase and heading'
+              : 'Needs the sound strip or poster layout'
+          }
+          disabled={!hasCaption}
+          value={hasCaption && prefs.contextLine}
+          onChange={contextLine => update({contextLine})}
+        />
+      </View>
+      <View style={styles.option}>
+        <RadioGroup
+          label="Crop"
+          options={named(CROPS)}
+          value={prefs.crop}
+          onChange={crop => update({crop})}
+        />
+      </View>
+      <View style={styles.option}>
+        <RadioGroup
+          label="Quality"
+          options={named(QUALITIES)}
+          value={prefs.quality}
+          onChange={quality => update({quality})}
+        />
+        {shortfall ? (
+          <AppText aria-live="polite" variant="caption" tone="muted">
+            {shortfall}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.option}>
+        <RadioGroup
+          label="Format"
+          options={named(FORMATS)}
+          value={prefs.format}
+          onChange={format => update({format})}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: {gap: space.l},
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.m,
+    columnGap: space.xl,
+  },
+  // One to a row on a phone, and two on a tablet.
+  option: {flexGrow: 1, flexBasis: 270, gap: space.s},
+  lowered: {justifyContent: 'flex-end'},
 });

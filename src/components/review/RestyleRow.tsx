@@ -1,18 +1,13 @@
 import {useRef} from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import {ScrollView, StyleSheet, View, type LayoutRectangle} from 'react-native';
 import type {Thumbnails} from '../../export/previewer';
 import {STYLE_IDS} from '../../glitchEngine/styleIds';
 import {STYLES} from '../../glitchEngine/styles';
 import type {Restyling} from '../../hooks/review/useRestyling';
-import {space} from '../../theme/tokens';
-import {ActionButton} from '../common/ActionButton';
-import {layout} from './layout';
-import {StyleTile} from './StyleTile';
+import {maxContentWidth, onInk, space} from '../../theme/tokens';
+import {Icon} from '../common/Icon';
+import {SteadyImage} from './SteadyImage';
+import {Tile} from './Tile';
 
 interface RestyleRowProps {
   restyling: Restyling;
@@ -20,57 +15,53 @@ interface RestyleRowProps {
 }
 
 export function RestyleRow({restyling, thumbnails}: RestyleRowProps) {
-  const row = useRef<ScrollView>(null);
+  const strip = useRef<ScrollView>(null);
   const chosenId = restyling.shown.recipe.styleId;
-  const reveal = ({nativeEvent: {layout: tile}}: LayoutChangeEvent) =>
-    row.current?.scrollTo({
-      x: Math.max(0, tile.x - 2 * tile.width),
-      animated: false,
-    });
+  const reveal = ({x, width}: LayoutRectangle) =>
+    strip.current?.scrollTo({x: Math.max(0, x - 1.5 * width), animated: false});
   return (
-    <View role="group" aria-label="Restyle">
+    <View role="group" aria-label="Restyle" style={styles.row}>
       <ScrollView
-        ref={row}
+        ref={strip}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
-        {STYLE_IDS.map(styleId => (
-          <StyleTile
-            key={styleId}
-            name={STYLES[styleId].name}
-            uri={thumbnails[styleId]?.uri}
-            chosen={styleId === chosenId}
-            onPress={() => restyling.chooseStyle(styleId)}
-            onLayout={event => styleId === chosenId && reveal(event)}
-          />
+        {STYLE_IDS.map(id => (
+          <Tile
+            key={id}
+            name={STYLES[id].name}
+            chosen={id === chosenId}
+            onPress={() => restyling.chooseStyle(id)}
+            onLayout={({nativeEvent}) =>
+              id === chosenId && reveal(nativeEvent.layout)
+            }
+          >
+            {thumbnails[id] && <SteadyImage uri={thumbnails[id].uri} />}
+          </Tile>
         ))}
       </ScrollView>
-      <View style={[layout.column, layout.spread, styles.buttons]}>
-        <ActionButton
-          kind="text"
-          icon="dice-5-outline"
-          label="New pattern"
-          onPress={restyling.drawNewPattern}
-        />
-        <ActionButton
-          kind="text"
-          icon="undo-variant"
-          label="As taken"
-          disabled={restyling.isAsTaken}
-          onPress={restyling.revert}
-        />
+      <View style={styles.pinned}>
+        <Tile name="New pattern" onPress={restyling.drawNewPattern}>
+          <Icon name="dice-5-outline" size={28} color={onInk.accentText} />
+        </Tile>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: 5,
-    paddingHorizontal: space.m,
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: maxContentWidth,
   },
-  buttons: {flexWrap: 'wrap', paddingHorizontal: space.xs},
+  tiles: {gap: space.xs, paddingLeft: space.m, paddingRight: space.s},
+  pinned: {
+    paddingLeft: space.s,
+    paddingRight: space.m,
+    borderLeftWidth: 1,
+    borderColor: onInk.hairline,
+  },
 });

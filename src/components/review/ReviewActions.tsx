@@ -40,7 +40,6 @@ export function ReviewActions({
         style={styles.side}
       />
       <ActionButton
-        icon="tray-arrow-down"
         label="Save"
         busy={progress.sendingTo === 'gallery'}
         disabled={unreadable}
@@ -52,7 +51,7 @@ export function ReviewActions({
 }
 
 const styles = StyleSheet.create({
-  bar: {flexWrap: 'wrap', rowGap: space.s, paddingVertical: space.s},
+  bar: {paddingVertical: space.s},
   side: {flexGrow: 1, minWidth: 80},
   main: {flexGrow: 3},
 });

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Capture, Trigger} from '../../capture/capture';
+import type {Trigger} from '../../capture/capture';
 import {STYLES} from '../../glitchEngine/styles';
-import {space} from '../../theme/tokens';
+import type {Restyling} from '../../hooks/review/useRestyling';
+import {space, touchTarget} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
+import {RoundButton} from '../common/RoundButton';
 import {layout, MAX_FIXED_TEXT_SCALE} from './layout';
 
 const TRIGGER_NAMES: Record<Trigger, string> = {
@@ -14,10 +16,11 @@ const TRIGGER_NAMES: Record<Trigger, string> = {
 };
 
 interface ShotHeaderProps {
-  capture: Capture;
+  restyling: Restyling;
 }
 
-export function ShotHeader({capture}: ShotHeaderProps) {
+export function ShotHeader({restyling}: ShotHeaderProps) {
+  const {shown, isAsTaken, revert} = restyling;
   const {top} = useSafeAreaInsets();
   return (
     <View
@@ -28,22 +31,25 @@ export function ShotHeader({capture}: ShotHeaderProps) {
         variant="title"
         maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
       >
-        {STYLES[capture.recipe.styleId].name}
+        {STYLES[shown.recipe.styleId].name}
       </AppText>
+      {!isAsTaken && (
+        <RoundButton icon="undo-variant" label="As taken" onPress={revert} />
+      )}
       <View style={styles.facts}>
         <AppText
           variant="number"
           tone="accent"
           maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
-          {capture.id}
+          {shown.id}
         </AppText>
         <AppText
           variant="small"
           tone="muted"
           maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
-          {TRIGGER_NAMES[capture.trigger]}
+          {TRIGGER_NAMES[shown.trigger]}
         </AppText>
       </View>
     </View>
@@ -51,6 +57,6 @@ export function ShotHeader({capture}: ShotHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingVertical: space.s},
-  facts: {alignItems: 'flex-end'},
+  header: {minHeight: touchTarget + space.s},
+  facts: {flexGrow: 1, alignItems: 'flex-end'},
 });

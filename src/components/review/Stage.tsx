@@ -54,7 +54,7 @@ export function Stage({pictures, size, onSize, onRetry}: StageProps) {
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    minHeight: '52%',
+    minHeight: '50%',
     marginHorizontal: space.s,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,19 +1,20 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {onInk, radius, space} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Touchable, type TouchableProps} from '../common/Touchable';
-import {SteadyImage} from './SteadyImage';
+import {MAX_FIXED_TEXT_SCALE} from './layout';
 
-const PICTURE_SIDE = 56;
+const FACE_SIDE = 54;
 const RING = 2;
 
-interface StyleTileProps extends Pick<TouchableProps, 'onPress' | 'onLayout'> {
+interface TileProps extends Pick<TouchableProps, 'onPress' | 'onLayout'> {
   name: string;
-  uri: string | undefined;
-  chosen: boolean;
+  chosen?: boolean;
+  children: ReactNode;
 }
 
-export function StyleTile({name, uri, chosen, ...props}: StyleTileProps) {
+export function Tile({name, chosen, children, ...props}: TileProps) {
   return (
     <Touchable
       accessibilityState={{selected: chosen}}
@@ -22,9 +23,13 @@ export function StyleTile({name, uri, chosen, ...props}: StyleTileProps) {
       {...props}
     >
       <View style={[styles.ring, chosen && styles.chosen]}>
-        <View style={styles.picture}>{uri && <SteadyImage uri={uri} />}</View>
+        <View style={styles.face}>{children}</View>
       </View>
-      <AppText variant="small" tone={chosen ? 'accent' : 'muted'}>
+      <AppText
+        variant="small"
+        tone={chosen ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         {name}
       </AppText>
     </Touchable>
@@ -40,9 +45,11 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   chosen: {borderColor: onInk.accentText},
-  picture: {
-    width: PICTURE_SIDE,
-    height: PICTURE_SIDE,
+  face: {
+    width: FACE_SIDE,
+    height: FACE_SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.badge,
     backgroundColor: onInk.raised,
