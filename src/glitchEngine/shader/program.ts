@@ -36,9 +36,16 @@ const softInput = (side: number): Input => ({
   readsPhoto: true,
 });
 
+/** Keeps a read to its own column, but for the one pixel that two share. */
+const IN_COLUMN = `
+float2 inColumn(float2 at, float columnPixels) {
+  float border = floor(at.x + 0.5);
+  return float2(border + clamp((at.x - border) * columnPixels, -0.5, 0.5), at.y);
+}`;
+
 function layerInput({name, cells, blend, readsPhoto}: Layer): Input {
   const at = `(${readsPhoto ? 'here' : 'p'} * float2(${cells}))`;
-  const midColumn = `float2(floor(${at}.x) + 0.5, ${at}.y)`;
+  const midColumn = `inColumn(${at}, pixels / ${cells[0]})`;
   return {
     map: `${name}Map`,
     reader: `float4 ${name}(${readsPhoto ? '' : 'float2 p'})`,
@@ -73,6 +80,7 @@ function assemble(code: string, inputs: Input[], limit: string | null): string {
     'float2 here;',
     'float3 toned(float4 colour) { return colour.rgb * gain + black; }',
     LIMIT_OFFSET,
+    IN_COLUMN,
     ...readable.map(
       input => `${input.reader} { return ${input.read(limit ?? '0')}; }`,
     ),

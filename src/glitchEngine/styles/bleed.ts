@@ -1,13 +1,13 @@
 import type {GlitchStyle} from '../style';
 
-const COLUMNS = 180;
+const COLUMNS = 190;
 
 export const bleed: GlitchStyle = {
   name: 'Bleed',
   hint: 'Sorted pixels that run like wet ink',
   guide:
     'Noise wets more of the picture and lengthens the runs. Light picks which tones run. Motion loosens the ink and leaves streaked trails.',
-  softSide: 200,
+  softSide: 180,
   layers: [
     {
       name: 'wetness',
@@ -28,7 +28,7 @@ float4 fill(float2 p) {
       blend: 'down',
       readsPhoto: true,
       shader: `
-const float STEP = 0.0115;
+const float STEP = 0.011;
 
 float2 window;
 float4 darkest;
@@ -56,7 +56,7 @@ float follow(float2 start, float stride) {
 // The ink's colour, and in alpha how far it has dripped: 0 where there is none.
 float4 fill(float2 p) {
   float column = floor(p.x * ${COLUMNS});
-  float broad = chance(float2(floor(column / 4), 900)) + 0.3 - 0.9 * pitch;
+  float broad = chance(float2(floor(column / 4), 900)) + 0.24 - 0.9 * pitch;
   float width = broad > 1.25 ? 4 : broad > 0.8 ? 2 : 1;
   column = floor(column / width) * width;
   float aside = (column + width / 2) / ${COLUMNS} - p.x;
@@ -68,7 +68,7 @@ float4 fill(float2 p) {
   if (wet < 0.3 + 0.3 * lane.x) {
     return float4(own, 0);
   }
-  window = float2(0.2 + light * 0.95, 0.17 + light * 0.36 + 0.04 * noise);
+  window = float2(0.2 + light * 0.95, 0.17 + light * 0.36 + 0.09 * noise);
 
   float drip = (lane.z * lane.z * together * 1.6 + 0.2 * mid * lane.y) * (0.024 + 0.03 * noise + 0.02 * bass + 0.03 * motion);
   float3 above = soft(float2(aside, -drip));
@@ -86,7 +86,7 @@ float4 fill(float2 p) {
   float toFoot = follow(float2(aside, STEP - past), STEP);
 
   float span = 0.16 + 0.22 * together + 0.1 * lane.x;
-  float along = fract((p.y - clock * (0.02 + 0.03 * lane.z)) / span + 0.35 * lane.y + 2 * together);
+  float along = fract((p.y - clock * (0.02 + 0.03 * lane.z)) / span + (0.35 + 0.12 * mid) * lane.y + 2 * together);
   toTop = min(toTop, along * span);
   float down = toTop / (toTop + min(toFoot, span - along * span) + 1e-4);
   float3 ink = mix(darkest.rgb, lightest.rgb, down);

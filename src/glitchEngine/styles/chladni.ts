@@ -83,7 +83,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float shape = mix(0.63, saturate(2.6 - dot(inGrain * inGrain, 7 + 11 * luck.zy * luck.zy)), resolved(1.3 / GRAINS));
   float grain = shape * step(luck.x + 0.002, metal.z * metal.z);
   float3 sand = mix(float3(1.05, 0.97, 0.78), float3(0.7, 0.46, 0.18), saturate(seen.g * (3 + 2 * light) - 2.6));
-  float lit = (0.82 + 0.25 * luck.y - 0.4 * inGrain.y) * min(1, 0.22 + 2 * light);
+  float lit = (0.82 + 0.25 * luck.y - 0.4 * inGrain.y) * min(1, 0.24 + 2.6 * light);
   return mix(seen * (0.4 + metal.w), sand * lit, grain);
 }
 

@@ -4,7 +4,7 @@ import type {GlitchStyle} from '../style';
 /** A dark room drives the tube hard, and a bright one holds its mid-tones down. */
 function circuit({light, motion}: Drive): number[] {
   'worklet';
-  return [1 / (0.1 + 1.2 * light + 4 * light * light), 0.24 + 0.14 * motion];
+  return [1 / (0.06 + 0.6 * light + 4.6 * light * light), 0.24 + 0.14 * motion];
 }
 
 export const phosphor: GlitchStyle = {
@@ -20,7 +20,7 @@ uniform float slope;
 uniform float bulge;
 
 float excite(float3 colour) {
-  float level = saturate(dot(colour, float3(0.36, 0.5, 0.14)));
+  float level = saturate(dot(colour, float3(0.36, 0.5, 0.14)) - 0.008);
   return level * slope / (level * slope + 1 - level);
 }
 
@@ -52,7 +52,7 @@ float4 fill(float2 p) {
   }
   float2 q = 2 * p / frame - 1;
   float2 rim = 1 - pow(q * q, float2(4));
-  float hum = sin(p.y * 6.5 - clock * 1.7 + seed.y * TURN) * (0.04 * depth + 0.09 * noise + 0.06 * bass);
+  float hum = sin(p.y * 6.5 - clock * 1.7 + seed.y * TURN) * (0.04 * depth + 0.12 * noise + 0.07 * bass);
   float burn = (0.45 + 0.55 * sqrt(max(rim.x * rim.y, 0))) * (1 + hum);
   return float4(0.5 + 0.5 * pull, glow, burn * 0.75);
 }`,

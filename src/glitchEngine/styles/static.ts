@@ -63,9 +63,9 @@ float3 shade(float2 p, float2 offset, float3 seen) {
 
   float level = luma(seen);
   float ghost = luma(look(float2(offset.x * 0.4 - 0.026 - 0.022 * motion, 0)));
-  float signal = mix(mix(level, ghost, 0.2), 0.32 + 0.4 * light, loss * loss * 0.3);
+  float signal = mix(mix(level, ghost, 0.2), 0.15 + 0.75 * light, loss * loss * 0.3);
   // A torn row takes its black level from the wrong place.
-  signal += offset.x * (0.9 + 3.2 * signal);
+  signal += offset.x * (2 * light + 3.2 * signal);
   float3 tint = (seen - level) * saturate(1.3 - 1.9 * loss);
   float3 cold = float3(-0.03, 0.004, 0.045) * (1.2 - light);
   return tint + cold + (signal + snow * (0.06 + 0.5 * loss));

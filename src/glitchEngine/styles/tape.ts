@@ -50,7 +50,7 @@ float4 fill(float2 p) {
       blend: 'both',
       readsPhoto: true,
       shader: `
-// The whole picture but for its sharp share of brightness.
+// The picture but for its sharp share of brightness, and how bright a dropout is.
 float4 fill(float2 p) {
   float4 line = lines(p);
   float2 shift = shiftOf(line);
@@ -67,10 +67,10 @@ float4 fill(float2 p) {
   float wander = (drift(float2(p.y * 7 - clock * 0.7, 40)) - 0.5) * (0.25 + 1.1 * noise + 0.7 * bass + motion);
   float3 tint = (late - luma(late)) * (1.15 - 1.5 * line.y);
   tint += (tint.brg - tint.gbr + float3(0.1, -0.03, -0.1)) * wander * 0.5
-    + float3(1, -0.4, 0.9) * (streak * (0.05 + 0.1 * noise + 0.15 * treble) + 0.3 * line.y);
+    + float3(1, -0.4, 0.9) * (streak * (0.05 + 0.1 * noise + 0.15 * treble) + (0.08 + 0.5 * light) * line.y);
   float3 faded = mix(float3(0.15, 0.14, 0.2) * (0.4 + light), float3(0.98, 0.94, 0.83),
-                     tint + 0.5 * (level + luma(a)) + 0.2 * line.y);
-  return float4((faded - luma(a) * 0.42 + 0.39) / 1.5, 1);
+                     tint + 0.5 * (level + luma(a)) + 0.35 * light * line.y);
+  return float4((faded - luma(a) * 0.42 + 0.39) / 1.5, 0.12 + 1.7 * light);
 }`,
     },
   ],
@@ -88,7 +88,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float luck = chance(float2(floor(along), floor(line.z * 255.5)));
   float tail = 1 - fract(along);
   float dropout = saturate((line.y - luck) * 40) * tail * tail;
-  return played.rgb * 1.5 + (luma(seen) * 0.42 + luck * 0.025 + dropout * 0.8 - 0.4);
+  return played.rgb * 1.5 + (luma(seen) * 0.42 + luck * 0.025 + dropout * played.a - 0.4);
 }
 
 float4 afterimage(float3 earlier) {

@@ -40,7 +40,7 @@ float4 fill(float2 p) {
   float shimmer = bass * broad * 1.6 + (mid + 0.5 * motion) * curl
     + (0.015 + 0.06 * noise + 0.2 * treble) * fine
     + motion * 0.6 * (drift(float2(p.x * 2 - clock, p.y * 14)) - 0.5);
-  float plume = broad * (0.13 * depth + 0.06 * noise + 0.1 * bass) + curl * (0.08 * noise + 0.16 * mid)
+  float plume = broad * (0.13 * depth + 0.06 * noise + 0.1 * bass) + curl * (0.11 * noise + 0.16 * mid)
     + fine * 0.045 * treble;
   plume *= min(1, 0.5 + 2 * light);
   return float4(0.5 + 0.5 * shimmer, 0.5 + 1.6 * plume, 0, 1);
