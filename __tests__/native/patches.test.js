@@ -21,3 +21,12 @@ test.each(readdirSync(path.join(ROOT, 'patches')))(
     }
   },
 );
+
+test('iOS imports camera frames into one GPU context, as gpu.ts assumes', () => {
+  const platform = text(
+    'node_modules/@shopify/react-native-skia/apple/RNSkApplePlatformContext.mm',
+  );
+  expect(platform.match(/MetalContext::.*MakeImageFromBuffer/g)).toEqual([
+    'MetalContext::getInstance(true).MakeImageFromBuffer',
+  ]);
+});

@@ -1,5 +1,4 @@
 import {Skia} from '@shopify/react-native-skia';
-import {getCurrentThreadMarker} from 'react-native-vision-camera-worklets';
 import type {Gpu} from '../device/threads';
 
 export const gpu: Gpu = {
@@ -7,5 +6,9 @@ export const gpu: Gpu = {
     'worklet';
     return Skia.Surface.MakeOffscreen(width, height);
   },
-  threadId: getCurrentThreadMarker,
+  // Our patch of Skia gives all of the iOS camera's threads one context.
+  threadId: () => {
+    'worklet';
+    return 0;
+  },
 };

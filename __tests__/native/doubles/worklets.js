@@ -28,7 +28,6 @@ export function createWorkletsDouble() {
   }));
   jest.doMock('react-native-vision-camera-worklets', () => ({
     createWorkletRuntimeForThread: createWorkletRuntime,
-    getCurrentThreadMarker: require('../../support/pixels').testGpu.threadId,
   }));
   return runtimes;
 }

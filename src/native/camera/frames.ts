@@ -41,6 +41,7 @@ function handToSkia(
   'worklet';
   const buffer = frame.getNativeBuffer();
   try {
+    // Before any other Skia call: on iOS it picks the camera's GPU context.
     const image = Skia.Image.MakeImageFromNativeBuffer(buffer.pointer);
     try {
       onFrame({image, orientation});
