@@ -38,6 +38,20 @@ describe.each(PLATFORMS)('stills and zoom on %s', os => {
     expect(options.qualityPrioritization).toBe('balanced');
   });
 
+  test('gives the fastest mode up once it has failed to deliver', async () => {
+    const stills = () => camera.attached('stills').output;
+    await run();
+    await source.takeStill(0);
+    await run();
+    expect(stills().options.qualityPrioritization).toBe('speed');
+
+    stills().capturePhotoToFile = () => new Promise(() => {});
+    source.takeStill(0);
+    await run();
+    expect(stills().options.qualityPrioritization).toBe('balanced');
+    await expect(source.takeStill(0)).resolves.toMatch(/\.jpe?g$/);
+  });
+
   test('the largest still is 4:3, fits a texture and alone decides the mode', async () => {
     await run({largestStills: true});
     const {output} = camera.attached('stills');

@@ -3,6 +3,7 @@ import {
   VisionCamera,
   type CameraDevice,
   type CameraPhotoOutput,
+  type QualityPrioritization,
   type Size,
 } from 'react-native-vision-camera';
 import type {Hold} from '../../device/camera';
@@ -13,6 +14,7 @@ import {removeEmptyStills} from '../tempFiles';
 const TWELVE_MEGAPIXELS = CommonResolutions.UHD_4_3;
 
 const outputs = new Map<string, CameraPhotoOutput>();
+const owingAStill = new Set<CameraPhotoOutput>();
 
 /** The viewfinder's shape, and small enough for one texture. */
 function isDrawable({width, height}: Size): boolean {
@@ -29,27 +31,38 @@ function largestSize(lens: CameraDevice): Size {
   return largest;
 }
 
-function createOutput(lens: CameraDevice, largest: boolean) {
-  const fastest = lens.supportsSpeedQualityPrioritization
-    ? 'speed'
-    : 'balanced';
-  return VisionCamera.createPhotoOutput({
-    // iOS would choose HEIC, which Skia can't decode.
-    containerFormat: 'jpeg',
-    quality: 0.97,
-    qualityPrioritization: largest ? 'quality' : fastest,
-    targetResolution: largest ? largestSize(lens) : TWELVE_MEGAPIXELS,
-  });
+function outputFor(
+  lens: CameraDevice,
+  mode: QualityPrioritization,
+): CameraPhotoOutput {
+  const key = `${lens.id} ${mode}`;
+  const output =
+    outputs.get(key) ??
+    VisionCamera.createPhotoOutput({
+      // iOS would choose HEIC, which Skia can't decode.
+      containerFormat: 'jpeg',
+      quality: 0.97,
+      qualityPrioritization: mode,
+      targetResolution:
+        mode === 'quality' ? largestSize(lens) : TWELVE_MEGAPIXELS,
+    });
+  outputs.set(key, output);
+  return output;
 }
 
 export function stillOutput(
   lens: CameraDevice,
   largest: boolean,
 ): CameraPhotoOutput {
-  const key = `${lens.id} ${largest}`;
-  const output = outputs.get(key) ?? createOutput(lens, largest);
-  outputs.set(key, output);
-  return output;
+  if (largest) {
+    return outputFor(lens, 'quality');
+  }
+  const fastest =
+    lens.supportsSpeedQualityPrioritization && outputFor(lens, 'speed');
+  // Some Android phones offer that mode, and then never deliver a still in it.
+  return fastest && !owingAStill.has(fastest)
+    ? fastest
+    : outputFor(lens, 'balanced');
 }
 
 export async function captureStill(
@@ -57,11 +70,13 @@ export async function captureStill(
   hold: Hold,
 ): Promise<string> {
   output.outputOrientation = nameOfTurns(screenTurns() + hold);
+  owingAStill.add(output);
   try {
     const {filePath} = await output.capturePhotoToFile(
       {flashMode: 'off', enableShutterSound: false},
       {},
     );
+    owingAStill.delete(output);
     return `file://${filePath}`;
   } catch (error) {
     // Android makes the file before it shoots.
