@@ -41,6 +41,10 @@ test.each(PLATFORMS)('the real entry shoots and saves on %s', async os => {
   await press('Shutter');
   expect([camera.isOn(), audio.isRecording]).toEqual([false, false]);
   expect(motion.running).toEqual({});
+  // This line says "Saving…", and a phone's Text knows no `aria-live`.
+  expect(screen.getByText('Hold to compare').props).toMatchObject({
+    accessibilityLiveRegion: 'polite',
+  });
   await press('Save');
 
   expect(system.gallery).toHaveLength(1);

@@ -16,9 +16,17 @@ interface AppTextProps extends TextProps {
 export function AppText({
   variant = 'body',
   tone = 'text',
+  'aria-live': live,
   style,
   ...props
 }: AppTextProps) {
   const color = usePalette()[COLOURS[tone]];
-  return <Text style={[textStyles[variant], {color}, style]} {...props} />;
+  return (
+    <Text
+      // A phone's Text ignores `aria-live`, though its View does not.
+      accessibilityLiveRegion={live === 'off' ? 'none' : live}
+      style={[textStyles[variant], {color}, style]}
+      {...props}
+    />
+  );
 }
