@@ -32,7 +32,8 @@ float contrastAround(float2 centre, float step) {
 // An error spoils the blocks after it in reading order, until the next marker.
 // Gives how fresh the error is, and which kind.
 float2 damage(float2 block, float span, float odds, float lane) {
-  float along = (block.y * ceil(frame.x * BLOCKS) + block.x) / span + seed.x;
+  // A fixed row length, or one pixel of rounding could re-lay all the damage.
+  float along = (block.y * 40 + block.x) / span + seed.x;
   float run = floor(along);
   float beat = floor(clock * 2 + chance(float2(run, lane)));
   float3 luck = chances(float2(run + lane, beat));
@@ -44,8 +45,8 @@ float2 damage(float2 block, float span, float odds, float lane) {
 // How many times the block is halved, its damage, and how far it has slipped.
 float4 fill(float2 p) {
   float2 block = floor(p * BLOCKS);
-  float2 wide = damage(block, 37, 0.07 * depth + 0.06 * noise + 0.3 * bass, 3);
-  float2 brief = damage(block, 6, 0.015 + 0.08 * mid + 0.2 * treble, 400);
+  float2 wide = damage(block, 47, 0.07 * depth + 0.06 * noise + 0.3 * bass, 3);
+  float2 brief = damage(block, 6.3, 0.015 + 0.08 * mid + 0.2 * treble, 400);
   float2 error = wide.x > 0 ? wide : brief;
 
   float starved = (depth + noise + 0.7 * bass) * (0.6 + 0.9 * chance(block));

@@ -2,22 +2,27 @@ import type {Drive} from '../drive';
 import type {GlitchStyle} from '../style';
 
 /** A dark room drives the tube hard, and a bright one holds its mid-tones down. */
-function circuit({light, motion}: Drive): number[] {
+function circuit({noise, light, motion}: Drive): number[] {
   'worklet';
-  return [1 / (0.06 + 0.6 * light + 4.6 * light * light), 0.24 + 0.14 * motion];
+  return [
+    1 / (0.05 + 1.1 * light + 1.4 * light * light),
+    0.24 + 0.14 * motion,
+    2.5 * noise,
+  ];
 }
 
 export const phosphor: GlitchStyle = {
   name: 'Phosphor',
   hint: 'A glowing tube that sees in the dark',
   guide:
-    'Noise bends the beams and rolls hum bars down the tube. Light sets the gain, so a dark room is lifted most. Motion bulges the glass and leaves a long afterglow.',
+    'Noise bends the beams over bright shapes and rolls hum bars down the tube. Light sets the gain, so a dark room is lifted most. Motion bulges the glass and leaves a long afterglow.',
   palette: ['#010607', '#04402f', '#14a257', '#7bf296', '#f4ffe6'],
   softSide: 180,
   uniforms: circuit,
   common: `
 uniform float slope;
 uniform float bulge;
+uniform float relief;
 
 float excite(float3 colour) {
   float level = saturate(dot(colour, float3(0.36, 0.5, 0.14)) - 0.008);
@@ -38,7 +43,7 @@ float2 curvature(float2 p) {
 // The beam's deflection, the glow, and how brightly this part of the tube burns.
 float4 fill(float2 p) {
   float2 pull = float2(
-    bass * 0.75 * sin(p.y * 7 + clock * 2.2 + seed.x * TURN)
+    bass * 0.9 * sin(p.y * 7 + clock * 2.2 + seed.x * TURN)
       + mid * 0.8 * (drift(float2(p.y * 13 - clock * 1.5, 3)) - 0.5)
       + treble * 0.26 * sin(p.y * 105 + clock * 9) * drift(float2(p.y * 6, 8)),
     noise * 0.5 * (drift(p * float2(4, 3) + float2(clock * 0.6, 20)) - 0.5)
@@ -73,7 +78,8 @@ float2 bend(float2 p) {
 
 float3 shade(float2 p, float2 offset, float3 seen) {
   level = excite(seen);
-  float off = 2 * abs(fract((p.y + offset.y) * BEAMS + seed.z) - 0.5);
+  // Noise leaks the picture into the deflection, so beams ride over bright shapes.
+  float off = 2 * abs(fract((p.y + offset.y) * BEAMS + tube.z * relief) - 0.5);
   // Near a sine, which cannot alias; the dark gap closes as the beam brightens.
   float gap = off * off * (3 - 2 * off);
   beam = 1 - gap * mix(0.95, 0.5 * gap, min(level, 1));

@@ -21,7 +21,7 @@ function cuts(drive: Drive): number[] {
       x,
       y,
       x * frame.width * 0.5 + y * frame.height * 0.45 + 0.1 * (luck(1) - 0.5),
-      extent * (0.27 + 0.1 * luck(2) + noise * (odd ? -0.1 : 0.03)),
+      extent * (0.27 + 0.1 * luck(2) + noise * (odd ? 0.05 : -0.08)),
       (odd ? -0.8 : 1) * (0.8 + 0.4 * luck(3)) * (0.016 * depth + 0.012 * bass),
     ];
   });
@@ -75,7 +75,8 @@ float4 fill(float2 p) {
   // Each facet catches the light along its cut, and less so further in.
   float4 catches = step(0, beyond) / (1 + 8 * abs(beyond));
   float sparkle = drift(p * 3.5 + clock * 0.3);
-  float sheen = dot(catches, float4(1, -0.7, 1, -0.7)) * (0.09 + 0.17 * sparkle + 0.06 * noise) * (0.2 + 0.6 * light + luma(green));
+  float sheen = dot(catches, float4(1, -0.7, 1, -0.7)) * (0.1 + 0.17 * sparkle + 0.05 * noise);
+  sheen *= sheen > 0 ? (0.25 + 2.2 * light) * (1.15 - luma(green)) : 1.1 * luma(green);
   float3 fringe = mix(float3(luma(split - green)), split - green, 1.55);
   return float4(0.5 + 0.5 * (fringe + sheen), (0.18 + sparkle * sparkle) * (0.55 + 0.6 * light));
 }`,

@@ -19,10 +19,9 @@ function drops({
     [27, 0.3 + 0.5 * treble],
   ];
   return rings.flatMap((ring, index) => {
-    // Spread round the middle, where the subject usually is.
     const turn =
       seeded(seed, 10) + (index + 0.5 * seeded(seed, 11 + index)) / 4;
-    const out = 0.3 + 0.14 * seeded(seed, 15 + index);
+    const out = 0.34 + 0.12 * seeded(seed, 15 + index);
     return [
       frame.width * (0.5 + out * Math.cos(2 * Math.PI * turn)),
       frame.height * (0.5 + out * Math.sin(2 * Math.PI * turn)),
@@ -50,13 +49,15 @@ float4 fill(float2 p) {
   float2 slope = float2(0.3, 0.95) * sin(swell) * (0.04 + 0.3 * motion);
   float2 refraction = slope * 1.3;
   float focus = cos(swell) * (0.04 + 0.2 * motion);
+  // The water is calmest in the middle, where the subject usually is.
+  float open = 0.35 + 0.2 * noise + (0.65 - 0.2 * noise) * smoothstep(0.1, 0.42, distance(p, frame * float2(0.5, 0.42)));
   for (int index = 0; index < 4; index++) {
     float4 drop = drops[index];
     float2 away = p - drop.xy;
     float radius = sqrt(dot(away, away) + 0.0001);
     // Rings widen and fade as they travel.
     float phase = TURN * drop.z * radius / (1 + 0.55 * radius) - clock * 6 - 1.4 * noise;
-    float height = drop.w / (1 + radius * radius * radius * (26 - 17 * noise));
+    float height = open * drop.w / (1 + radius * radius * radius * (26 - 17 * noise));
     float2 tilt = away * (height * sin(phase) / radius);
     slope += tilt;
     refraction += tilt * 10 / drop.z;

@@ -21,8 +21,8 @@ export const thermal: GlitchStyle = {
 float heatOf(float3 colour) {
   float level = max(luma(colour), 0);
   float warmth = (colour.r - colour.g) / (level + 0.25);
-  return 0.04 + 0.56 * level / (level + light + 0.02) + 0.34 * level
-    + (0.02 + 0.42 * level * (1 - level)) * smoothstep(0.04, 0.3, warmth);
+  float heat = 0.04 + 0.52 * level / (level + light + 0.02) + level * (0.2 + 0.3 * min(level, 1));
+  return heat + max(1 - heat, 0) * min(level, 0.27) * smoothstep(0.04, 0.3, warmth);
 }`,
   layers: [
     {
@@ -37,13 +37,15 @@ float4 fill(float2 p) {
   float broad = drift(rising * float2(5, 2.6)) - 0.5;
   float curl = drift(rising * float2(11, 9) + broad * 2 + 30) - 0.5;
   float fine = sin(rising.y * 130 + curl * 9);
-  float shimmer = bass * broad * 1.6 + (mid + 0.5 * motion) * curl
+  float shimmer = bass * broad * 1.6 + (mid + 0.7 * motion) * curl
     + (0.015 + 0.06 * noise + 0.2 * treble) * fine
     + motion * 0.6 * (drift(float2(p.x * 2 - clock, p.y * 14)) - 0.5);
-  float plume = broad * (0.13 * depth + 0.06 * noise + 0.1 * bass) + curl * (0.11 * noise + 0.16 * mid)
+  float plume = broad * (0.13 * depth + 0.07 * noise + 0.1 * bass) + curl * (0.11 * noise + 0.16 * mid)
     + fine * 0.045 * treble;
-  plume *= min(1, 0.5 + 2 * light);
-  return float4(0.5 + 0.5 * shimmer, 0.5 + 1.6 * plume, 0, 1);
+  // A thermal lens reads cooler toward its rim, which sets the subject apart.
+  float2 q = p / frame - 0.5;
+  plume = plume * min(1, 0.5 + 2 * light) + (0.06 - min(dot(q, q), 0.3)) * light;
+  return float4(0.5 + 0.5 * shimmer, 0.55 + 1.6 * plume, 0, 1);
 }`,
     },
     {
@@ -62,7 +64,7 @@ float4 fill(float2 p) {
   float3 d = soft(centre + float2(0.0055, 0.0055));
   float4 heats = float4(heatOf(a), heatOf(b), heatOf(c), heatOf(d));
   float heat = dot(heats, float4(0.25));
-  heat = mix(heat, smoothstep(0.1, 0.92, heat), 0.6) + (flow.y - 0.5) * 0.5;
+  heat = mix(heat, smoothstep(0.1, 0.92, heat), 0.6) + (flow.y - 0.55) * 0.5;
   return float4(heat, length(heats.xy - heats.wz) * 4, luma(a + b + c + d) * 0.2 + 0.1, flow.x);
 }`,
     },
