@@ -81,6 +81,16 @@ test.each([
   await expect(load(bytes)).rejects.toThrow("The photo's file is damaged");
 });
 
+test.each([1, 3, 6, 8])(
+  'a file cut off midway is refused in orientation %i',
+  async orientation => {
+    const jpeg = withOrientation(jpegOf(ramp(200, 200)), orientation);
+    await expect(load(jpeg.subarray(0, jpeg.length * 0.7))).rejects.toThrow(
+      'part of it is missing',
+    );
+  },
+);
+
 test('a missing file is named as the cause', async () => {
   await expect(
     loadOriginal({tempFiles, threads}, 'file:///gone.jpg'),

@@ -1,4 +1,10 @@
-import {Skia, type SkData, type SkImage} from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkData,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import type {Device} from '../device/device';
 import {MAX_TEXTURE_SIDE} from '../device/threads';
 import {withDisposal} from '../glitchEngine/disposal';
@@ -27,6 +33,22 @@ function reduceToTextureLimit(source: SkImage): SkImage | null {
   );
 }
 
+/** Skia decodes a cut-off file without complaint, and leaves the rest clear. */
+function hasClearCorner(image: SkImage): boolean {
+  'worklet';
+  const {width, height, alphaType} = image.getImageInfo();
+  const pixel = {
+    width: 1,
+    height: 1,
+    colorType: ColorType.RGBA_8888,
+    alphaType,
+  };
+  return [
+    image.readPixels(0, 0, pixel),
+    image.readPixels(width - 1, height - 1, pixel),
+  ].some(corner => corner?.[3] === 0);
+}
+
 function decode(data: SkData): SkImage {
   'worklet';
   // This reads only the header. Its size is already the upright one.
@@ -47,6 +69,13 @@ function decode(data: SkData): SkImage {
         : encoded.makeNonTextureImage();
     if (!image) {
       throw new Error("The photo's file is damaged, or memory is short");
+    }
+    if (
+      encoded.getImageInfo().alphaType === AlphaType.Opaque &&
+      hasClearCorner(image)
+    ) {
+      image.dispose();
+      throw new Error("The photo's file is damaged: part of it is missing");
     }
     return image;
   });
