@@ -16,7 +16,7 @@ module.exports = {
     '\\.(ttf|jpg)$': '<rootDir>/__tests__/support/assetPath.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@sayem314|p-timeout))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@sayem314|@noble|p-timeout))',
   ],
   // Skia shades on the CPU here, and the cores may be busy.
   testTimeout: 120000,

@@ -1,5 +1,5 @@
-import {sha256} from '@noble/hashes/sha2';
-import {bytesToHex} from '@noble/hashes/utils';
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
 import type {ContextCues} from '../ambient/cues';
 
 const HOUR_MS = 3_600_000;
