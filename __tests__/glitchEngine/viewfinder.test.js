@@ -90,8 +90,8 @@ test('a frame from before a restart is never shown', async () => {
 
 test('a frame that fails is reported, and the next is drawn', async () => {
   const makeSurface = jest.fn(testGpu.makeSurface).mockReturnValueOnce(null);
-  const rig = openViewfinder({gpu: {makeSurface, threadId: () => 41}});
-  await rig.show(frame);
+  const rig = openViewfinder({gpu: {makeSurface}});
+  await rig.show(makePhoto(50, 50));
   await rig.show(frame);
   expect(rig.faults).toEqual([expect.stringContaining("can't draw")]);
   expect(rig.pictures).toHaveLength(1);

@@ -9,8 +9,4 @@ export const testGpu = {
     'worklet';
     return Skia.Surface.MakeOffscreen(width, height);
   },
-  threadId: () => {
-    'worklet';
-    return 0;
-  },
 };

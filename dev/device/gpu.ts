@@ -29,7 +29,6 @@ export const gpu: Gpu = {
     });
     return surface && new JsiSkSurface(CanvasKit, surface);
   },
-  threadId: () => 0,
 };
 
 /**

@@ -23,14 +23,12 @@ export interface Threads {
 }
 
 /**
- * Both are worklets. Surfaces made on one thread share a GPU context, so a
- * snapshot of one draws on another. Only `makeNonTextureImage` copies leave it.
+ * Surfaces made on one runtime share a GPU context, so a snapshot of one draws
+ * on another. Only `makeNonTextureImage` copies leave it.
  */
 export interface Gpu {
-  /** Null when the GPU has no room. Sides stay within `MAX_TEXTURE_SIDE`. */
+  /** A worklet, for sides within `MAX_TEXTURE_SIDE`. Null when out of room. */
   makeSurface: (width: number, height: number) => SkSurface | null;
-  /** Names the calling thread, which on iOS changes between frames. */
-  threadId: () => number;
 }
 
 /** Skia cannot be asked for the limit, and iOS aborts on a larger surface. */

@@ -14,7 +14,7 @@ const SAMPLE_SIZE = {width: 64, height: 64};
 /** Long enough for a slow walker to get further than a trembling hand does. */
 const SAMPLES_TO_LOOK_BACK = 3;
 
-/** What the frame thread remembers. Its images are in main memory, as that thread may change. */
+/** What the frame thread remembers, in main memory so that copies can leave. */
 export interface SceneMemory {
   /** Small unprocessed frames, oldest first. */
   frames: SkImage[];

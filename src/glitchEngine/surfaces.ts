@@ -54,7 +54,7 @@ export function renderScratch(
 ): SkImage {
   'worklet';
   const kept = perRuntime('surfaces', () => new Map<string, KeptSurface>());
-  const key = `${gpu.threadId()} ${purpose} ${size.width} ${size.height}`;
+  const key = `${purpose} ${size.width} ${size.height}`;
   const surface = kept.get(key)?.surface ?? makeSurface(gpu, size);
   const now = performance.now();
   kept.set(key, {surface, usedAt: Infinity});

@@ -6,9 +6,4 @@ export const gpu: Gpu = {
     'worklet';
     return Skia.Surface.MakeOffscreen(width, height);
   },
-  // Our patch of Skia gives all of the iOS camera's threads one context.
-  threadId: () => {
-    'worklet';
-    return 0;
-  },
 };
