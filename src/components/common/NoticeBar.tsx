@@ -14,6 +14,9 @@ import {
 const READING_MS = 4000;
 const DECIDING_MS = 10000;
 
+/** Any larger, and a notice would hide the picture that it lies on. */
+const MAX_TEXT_SCALE = 1.3;
+
 /** Lies along the foot of its parent, which keeps it clear of the safe area. */
 export function NoticeBar() {
   const focused = useIsFocused();
@@ -43,7 +46,14 @@ export function NoticeBar() {
       key={id}
       visible
       role="alert"
-      action={action && {...action, contentStyle: styles.action}}
+      action={
+        action && {
+          ...action,
+          contentStyle: styles.action,
+          maxFontSizeMultiplier: MAX_TEXT_SCALE,
+        }
+      }
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       duration={action ? DECIDING_MS : READING_MS}
       onDismiss={dismiss}
       wrapperStyle={styles.wrapper}

@@ -18,14 +18,18 @@ export function useMeter({store}: Senses, control: MeterControl) {
 
   useEffect(() => {
     let latest = 0;
+    let peak = 0;
     let rest: ReturnType<typeof setTimeout> | undefined;
 
     function showNumber(value: number): void {
       setNumber(value);
+      peak = value;
       rest = setTimeout(() => {
         rest = undefined;
-        if (latest !== value) {
-          showNumber(latest);
+        // A clap is over within one rest, and should still show its height.
+        const next = peak > value ? peak : latest;
+        if (next !== value) {
+          showNumber(next);
         }
       }, NUMBER_RESTS_MS);
     }
@@ -34,6 +38,7 @@ export function useMeter({store}: Senses, control: MeterControl) {
       const value = Math.round(100 * controlsOf(ambient)[control]);
       if (value !== latest) {
         latest = value;
+        peak = Math.max(peak, value);
         bar.set(withTiming(value, GLIDE));
         if (rest === undefined) {
           showNumber(value);
