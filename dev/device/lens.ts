@@ -8,12 +8,12 @@ import {turnedSize, type Size} from '../../src/glitchEngine/geometry';
 import {frameSize, type Feed, type Pen} from '../feeds/feed';
 import {activity} from '../world/activity';
 import {conditions, currentHold} from '../world/conditions';
+import {encodeStill} from './encodeStill';
 
 const LIGHTS_OFF_GAIN = 0.12;
 const SHAKE_MS = 1500;
 /** How far a shake swings the picture, as a share of its width. */
 const SHAKE_REACH = 0.05;
-const STILL_QUALITY = 0.95;
 
 export type Lens = ReturnType<typeof createLens>;
 
@@ -122,13 +122,7 @@ export function createLens(feed: Feed, mirrored: boolean) {
       const pen = still.getContext('2d', {alpha: false})!;
       orient(pen, size, hold);
       paintWorld(pen, size);
-      const blob = await still.convertToBlob({
-        type: 'image/jpeg',
-        quality: STILL_QUALITY,
-      });
-      // Frees the pixels now, not at the next garbage collection.
-      still.width = 0;
-      return blob;
+      return encodeStill(still);
     },
   };
 }
