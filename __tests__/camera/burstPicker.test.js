@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {createFakeDevice} from '../support/fakeDevice';
 import {press} from '../support/renderApp';
-import {button, launch, layOut, wait} from './driveCamera';
+import {button, launch, layOut, pressBack, wait} from './driveCamera';
 
 // At their real size, four thumbnails take the CPU several seconds.
 jest.mock('../../src/glitchEngine/thumbnails', () => {
@@ -52,7 +52,17 @@ test('Cancel removes all four, and Camera shoots again', async () => {
   await press('Cancel');
   expect(tempFiles.list()).toEqual([]);
   await press('Shutter');
+  await wait(300);
   expect(camera.takeStill).toHaveBeenCalledTimes(5);
+});
+
+test('system Back asks before it discards the four', async () => {
+  const {tempFiles} = await takeBurst();
+  await pressBack();
+  expect(tempFiles.list()).toHaveLength(4);
+  await press('Discard photos');
+  expect(tempFiles.list()).toEqual([]);
+  expect(button('Shutter')).toBeVisible();
 });
 
 test('the stills are decoded one at a time, and no more after Cancel', async () => {

@@ -165,7 +165,7 @@ describe('styles', () => {
     expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(9);
 
     await press(/^Prism/);
-    await wait(200);
+    await wait(400);
     expect(button('Random')).toBeNull();
     expect(button('Style: Prism')).toBeVisible();
   });
@@ -221,4 +221,15 @@ test('a screen reader can zoom', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     '1.5×',
   );
+});
+
+test('a shot that fails in the background is told of on return', async () => {
+  const {camera} = await launch();
+  camera.takeStill.mockReturnValue(new Promise(() => {}));
+  await press('Shutter');
+  await setAppState('background');
+  await wait(11000);
+  await wait(11000);
+  await setAppState('active');
+  expect(screen.getByText('Capture failed, try again')).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {WAKING_MS} from '../../src/capture/senses';
 import {BurstGrid} from '../../src/components/burst/BurstGrid';
 import {Viewfinder} from '../../src/components/camera/Viewfinder';
 import {createFakeDevice} from '../support/fakeDevice';
@@ -20,9 +22,16 @@ export async function layOut() {
 }
 
 export async function launch({device, ...options} = {}) {
+  jest.spyOn(BackHandler, 'addEventListener').mockClear();
   const launched = await renderApp(device ?? createFakeDevice(options));
   await layOut();
+  await wait(WAKING_MS);
   return launched;
+}
+
+export async function pressBack() {
+  await act(async () => BackHandler.addEventListener.mock.calls[0][1]());
+  await wait();
 }
 
 export async function hear({microphone}, samples, ms) {

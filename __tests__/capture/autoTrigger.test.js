@@ -118,3 +118,13 @@ test('a shot that fails has used up the arming', async () => {
   expect(rig.onFailure).toHaveBeenCalledTimes(1);
   expect(rig.autoPhase()).toBe('off');
 });
+
+test('a clap while the camera is paused does not spend the arming', async () => {
+  const rig = await armInQuiet();
+  rig.device.camera.emitStatus('interrupted');
+  await rig.hear(CLAP);
+  expect(rig.onFailure).not.toHaveBeenCalled();
+  rig.device.camera.emitStatus('running');
+  await rig.hear(CLAP);
+  expect(rig.shots).toHaveLength(1);
+});

@@ -1,5 +1,6 @@
 import {controlsOf} from '../../src/ambient/ambient';
 import {createCameraSession} from '../../src/capture/cameraSession';
+import {WAKING_MS} from '../../src/capture/senses';
 import {createFakeDevice} from '../support/fakeDevice';
 import {makeImage} from '../support/pixels';
 
@@ -50,10 +51,10 @@ export async function openSession({microphone = true, ...changes} = {}) {
         ...setup,
       });
     },
-    enter() {
+    enter(waitMs = WAKING_MS) {
       stops = [session.visit(), microphone && session.senses.runMicrophone()];
       rig.startLens();
-      return pass();
+      return pass(waitMs);
     },
     leave: () => [...stops, stopLens].forEach(stop => stop && stop()),
 

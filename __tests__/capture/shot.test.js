@@ -152,3 +152,15 @@ test('the zoom outlasts a visit to Review, but not a switch of camera', async ()
   await pass();
   expect(zoomTo).toHaveBeenLastCalledWith(1);
 });
+
+test('a press straight after Review waits for the first sound and hold', async () => {
+  const rig = await openSession();
+  rig.leave();
+  await rig.enter(0);
+  rig.shutter.fire('tap');
+  await rig.hear(tone(-50));
+  rig.device.sensors.emit('onAcceleration', {x: -9.81, y: 0, z: 0});
+  await pass(300);
+  expect(rig.device.camera.takeStill.mock.calls).toEqual([[1]]);
+  expect(rig.shots[0].recipe.controls.micAvailable).toBe(true);
+});

@@ -1,26 +1,16 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {BackHandler, Image} from 'react-native';
-import {button, launch, wait} from '../camera/driveCamera';
+import {Image} from 'react-native';
+import {button, launch, pressBack, wait} from '../camera/driveCamera';
 import {createFakeDevice} from '../support/fakeDevice';
 import {makePhoto} from '../support/pixels';
 import {holdNextCall, imageOfBytes, runWithoutThumbnails} from './fixtures';
 
 const PHOTO_ID = /^[0-9A-F]{4}-[0-9A-F]{4}$/;
 
-let backListeners;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  backListeners = jest.spyOn(BackHandler, 'addEventListener').mockClear();
-});
+beforeEach(() => jest.useFakeTimers());
 
 async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, {name}));
-  await wait();
-}
-
-async function pressBack() {
-  await act(async () => backListeners.mock.calls[0][1]());
   await wait();
 }
 
@@ -132,9 +122,13 @@ test('"Saved" and Done show only once the gallery has the file', async () => {
 });
 
 test('refused access offers Share, for the choices then on screen', async () => {
-  const {shareSheet} = await openReview({permissions: {gallery: 'blocked'}});
+  const {shareSheet, permissions} = await openReview({
+    permissions: {gallery: 'blocked'},
+  });
   await tap('Save');
   expect(screen.getByText("Can't save — allow photo access")).toBeOnTheScreen();
+  await tap('Open system settings');
+  expect(permissions.openSystemSettings).toHaveBeenCalled();
   await tap('1:1', 'radio');
   await tap('Share instead');
   expect(imageOfBytes(shareSheet.offered[0].bytes).height()).toBe(48);
@@ -159,6 +153,18 @@ test("Back asks before discarding an unsaved shot, and Discard doesn't", async (
   await tap('Discard');
   expect(button('Shutter')).toBeVisible();
   expect(tempFiles.list()).toEqual([]);
+});
+
+test('the choices cannot change under a save', async () => {
+  const {gallery} = await openReview();
+  const finish = holdNextCall(gallery, 'add');
+  await tap('Save');
+  await tap('PNG', 'radio');
+  finish();
+  await wait();
+  expect(screen.getByRole('radio', {name: 'JPEG'})).toBeChecked();
+  await tap('PNG', 'radio');
+  expect(screen.getByRole('radio', {name: 'PNG'})).toBeChecked();
 });
 
 describe('leaving in the middle of a save', () => {

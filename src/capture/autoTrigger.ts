@@ -8,12 +8,13 @@ import {
   type AutoShot,
   type AutoShotEvent,
 } from './autoShot';
+import {canShoot} from './lens';
 import {IDLE} from './shotFlow';
 import type {Shutter, ShutterParts} from './shutter';
 
 /** Runs the auto shot rules on each new reading, and fires the shutter for them. */
 export function createAutoTrigger(
-  {senses, preferences, buzz}: ShutterParts,
+  {senses, liveView, preferences, buzz}: ShutterParts,
   shutter: Shutter,
 ) {
   const store = createStore<AutoShot>()(() => AUTO_SHOT_OFF);
@@ -30,6 +31,10 @@ export function createAutoTrigger(
   const disarm = () => send({type: 'disarm'});
 
   senses.store.subscribe(({hearing, sight}, before) => {
+    // The arming is not spent on a camera that can't take the shot.
+    if (!canShoot(liveView.lens.store.getState().status)) {
+      return;
+    }
     if (hearing.latest && hearing.latest !== before.hearing.latest) {
       send(
         {

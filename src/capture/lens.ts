@@ -22,7 +22,7 @@ export interface LensState extends CameraSetup {
 
 export type Lens = ReturnType<typeof createLens>;
 
-function canShoot(status: LensStatus): boolean {
+export function canShoot(status: LensStatus): boolean {
   return status === 'running' || status === 'stillsOnly';
 }
 

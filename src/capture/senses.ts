@@ -15,6 +15,9 @@ import {keepListening} from './keepListening';
 /** A buzz or a click, its ring in the case, and its way through the microphone. */
 const OWN_SOUND_MS = 350;
 
+/** From being started to a first reading, for the microphone and the sensors. */
+export const WAKING_MS = 250;
+
 export interface Sensed extends Ambient {
   /** It was allowed and opened, but gives no sound. */
   microphoneFailed: boolean;
@@ -33,6 +36,7 @@ export function createSenses(
   }));
   let ownSounds = 0;
   let deafUntil = NEVER;
+  let awakeAt = NEVER;
 
   function update(step: (ambient: Ambient, now: number) => Partial<Sensed>) {
     store.setState(ambient => step(ambient, performance.now()));
@@ -75,6 +79,7 @@ export function createSenses(
     },
 
     runSensors(): Stop {
+      awakeAt = performance.now() + WAKING_MS;
       const stop = sensors.listen({
         onRotation: onReading((rate, {movement}, now) => ({
           movement: move(movement, {turnRate: lengthOf(rate)}, now, response()),
@@ -90,6 +95,14 @@ export function createSenses(
         stop();
         store.setState({movement: AT_REST, posture: UNKNOWN_POSTURE});
       };
+    },
+
+    /** Resolves once they have had the time to give their first readings. */
+    async awake(): Promise<void> {
+      const wait = awakeAt - performance.now();
+      if (wait > 0) {
+        await new Promise<void>(resolve => setTimeout(resolve, wait));
+      }
     },
 
     seeScene(rgba: Uint8Array): void {

@@ -71,6 +71,7 @@ export function createShutter(
   async function take(trigger: Trigger, sound?: Sound): Promise<Capture[]> {
     const {look} = preferences();
     const next = () => takeOne(trigger, look, sound);
+    await senses.awake();
     await lens.settled();
     return trigger === 'burst'
       ? takeBurst(next, device.tempFiles)

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import {onInk, radius, space} from '../theme/tokens';
 import {DockTab} from './DockTab';
 import type {TabRoutes} from './routes';
@@ -13,7 +13,8 @@ export function Dock({
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const {sceneStyle} = descriptors[state.routes[state.index].key].options;
+  const {sceneStyle, tabBarStyle} =
+    descriptors[state.routes[state.index].key].options;
   return (
     <View
       style={[
@@ -22,7 +23,7 @@ export function Dock({
         {paddingBottom: Math.max(insets.bottom, space.s)},
       ]}
     >
-      <View role="tablist" style={styles.dock}>
+      <Animated.View role="tablist" style={[styles.dock, tabBarStyle]}>
         {state.routes.map(({key, name}, index) => (
           <DockTab
             key={key}
@@ -31,7 +32,7 @@ export function Dock({
             onPress={() => navigation.navigate(name)}
           />
         ))}
-      </View>
+      </Animated.View>
     </View>
   );
 }

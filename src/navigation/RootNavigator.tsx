@@ -1,5 +1,6 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {PropsWithChildren} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {useSettings, useShots} from '../hooks/useStores';
 import {BurstPickerScreen} from '../screens/BurstPickerScreen';
@@ -8,6 +9,7 @@ import {GateScreen} from '../screens/GateScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {ReviewScreen} from '../screens/ReviewScreen';
 import {onInk} from '../theme/tokens';
+import {DoubleTapShield} from './DoubleTapShield';
 import type {RootRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -18,13 +20,20 @@ const theme = {
   colors: {...DarkTheme.colors, background: onInk.ground},
 };
 
+const shielded = ({children}: PropsWithChildren) => (
+  <DoubleTapShield>{children}</DoubleTapShield>
+);
+
 export function RootNavigator() {
   const onboardingDone = useSettings(settings => settings.onboardingDone);
   const releaseUnclaimed = useShots(shots => shots.releaseUnclaimed);
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
       <ErrorBoundary FallbackComponent={ErrorScreen} onReset={releaseUnclaimed}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator
+          screenLayout={shielded}
+          screenOptions={{headerShown: false}}
+        >
           {onboardingDone ? (
             <Stack.Screen
               name="Tabs"

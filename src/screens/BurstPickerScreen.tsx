@@ -6,17 +6,19 @@ import {BurstGrid} from '../components/burst/BurstGrid';
 import {MAX_TEXT_SCALE} from '../components/camera/chrome';
 import {ActionButton} from '../components/common/ActionButton';
 import {AppText} from '../components/common/AppText';
+import {ConfirmDialog} from '../components/common/ConfirmDialog';
 import {Ground} from '../components/common/Ground';
 import {useBurst} from '../hooks/camera/useBurst';
 import {maxContentWidth, space} from '../theme/tokens';
 
 export function BurstPickerScreen() {
   const {top, bottom} = useSafeAreaInsets();
-  const {captures, thumbnails, keep, cancel} = useBurst();
+  const {captures, thumbnails, keep, asking, goBack, stay} = useBurst();
+  const cancel = () => keep(null);
   const [chosen, setChosen] = useState<Capture>();
   return (
     <Ground tone="ink" style={{paddingTop: top, paddingBottom: bottom}}>
-      <View onAccessibilityEscape={cancel} style={styles.column}>
+      <View onAccessibilityEscape={goBack} style={styles.column}>
         <View style={styles.head}>
           <AppText
             role="heading"
@@ -51,6 +53,14 @@ export function BurstPickerScreen() {
           />
         </View>
       </View>
+      <ConfirmDialog
+        visible={asking}
+        title="Discard all four photos?"
+        message="None of them has been kept."
+        confirmLabel="Discard photos"
+        onConfirm={cancel}
+        onCancel={stay}
+      />
     </Ground>
   );
 }

@@ -8,6 +8,7 @@ import {StylesSheet} from '../components/camera/StylesSheet';
 import {Viewfinder} from '../components/camera/Viewfinder';
 import {Ground} from '../components/common/Ground';
 import {useCameraSession} from '../hooks/camera/useCameraSession';
+import {useDockLock} from '../hooks/camera/useDockLock';
 import {useFacing} from '../hooks/camera/useFacing';
 import {useSheet} from '../hooks/camera/useSheet';
 import {useStyleChoice} from '../hooks/camera/useStyleChoice';
@@ -20,6 +21,7 @@ export function CameraScreen() {
   const {session, picture, showing} = useCameraSession(facing);
   const choice = useStyleChoice(session);
   const sheet = useSheet(session.shutter);
+  useDockLock(session.shutter);
   useVolumeShutter(session.shutter, showing && !sheet.isOpen);
 
   return (
@@ -40,5 +42,9 @@ export function CameraScreen() {
 
 const styles = StyleSheet.create({
   screen: {gap: space.s, paddingHorizontal: space.s, overflow: 'hidden'},
-  controls: {flexGrow: 1, justifyContent: 'space-evenly', gap: space.xs},
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    paddingBottom: space.xs,
+  },
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {Capture} from '../capture/capture';
+import {ActionButton} from '../components/common/ActionButton';
 import {ConfirmDialog} from '../components/common/ConfirmDialog';
 import {Ground} from '../components/common/Ground';
 import {ExportOptions} from '../components/review/ExportOptions';
@@ -14,6 +15,7 @@ import {useLeaving} from '../hooks/review/useLeaving';
 import {useRestyling} from '../hooks/review/useRestyling';
 import {useReview} from '../hooks/review/useReview';
 import {useSending} from '../hooks/review/useSending';
+import {useOpenSystemSettings} from '../hooks/useOpenSystemSettings';
 import {useShots} from '../hooks/useStores';
 
 interface ReviewProps {
@@ -28,7 +30,8 @@ function Review({taken}: ReviewProps) {
     restyling.shown,
     stage,
   );
-  const send = useSending(session, order);
+  const {send, refused} = useSending(session, order);
+  const openSystemSettings = useOpenSystemSettings();
   const leaving = useLeaving(session);
   const {source, thumbnails, fault} = pictures;
   return (
@@ -45,7 +48,15 @@ function Review({taken}: ReviewProps) {
         prefs={order.prefs}
         sendingTo={progress.sendingTo}
       />
-      <OptionsPane>
+      <OptionsPane locked={progress.sendingTo !== null}>
+        {refused && (
+          <ActionButton
+            kind="text"
+            icon="cog-outline"
+            label="Open system settings"
+            onPress={openSystemSettings}
+          />
+        )}
         <RestyleRow restyling={restyling} thumbnails={thumbnails} />
         <ExportOptions source={source} largestStill={taken.largestStill} />
       </OptionsPane>

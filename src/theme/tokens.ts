@@ -67,4 +67,9 @@ export const touchTarget = 44;
 /** Keeps lines readable and controls within reach on a tablet. */
 export const maxContentWidth = 640;
 
-export const motion = {pressScale: 0.97, quickMs: 150, settleMs: 280};
+export const motion = {
+  pressScale: 0.97,
+  quickMs: 150,
+  settleMs: 280,
+  doubleTapMs: 400,
+};

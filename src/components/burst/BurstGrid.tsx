@@ -3,7 +3,7 @@ import type {Capture} from '../../capture/capture';
 import type {Size} from '../../glitchEngine/geometry';
 import type {BurstThumbnail} from '../../hooks/camera/useBurst';
 import {PORTRAIT_RATIO} from '../../hooks/camera/useLivePicture';
-import {largestWithin, useRoom} from '../../hooks/camera/useRoom';
+import {largestWithin, useRoom} from '../../hooks/useRoom';
 import {space} from '../../theme/tokens';
 import {BurstTile, TILE_TRIM} from './BurstTile';
 

@@ -49,7 +49,10 @@ export function Sheet({title, onClosed, children}: SheetProps) {
 
   useEffect(() => {
     risen.set(closing ? withTiming(0, SINK) : withTiming(1, RISE));
-    const timer = closing ? setTimeout(onClosed, SINK.duration) : undefined;
+    // The empty window stays a moment, or a double tap would reach the dock.
+    const timer = closing
+      ? setTimeout(onClosed, motion.doubleTapMs)
+      : undefined;
     return () => clearTimeout(timer);
   }, [closing, risen, onClosed]);
 

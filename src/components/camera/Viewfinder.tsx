@@ -10,7 +10,7 @@ import {
   PORTRAIT_RATIO,
   type LivePicture,
 } from '../../hooks/camera/useLivePicture';
-import {largestWithin, useRoom} from '../../hooks/camera/useRoom';
+import {largestWithin, useRoom} from '../../hooks/useRoom';
 import {motion, onInk, radius} from '../../theme/tokens';
 import {NoticeBar} from '../common/NoticeBar';
 import {CameraWords} from './CameraWords';

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
+import {useAppInFront} from '../../hooks/useAppInFront';
 import {useNotices} from '../../hooks/useStores';
 import {
   maxContentWidth,
@@ -19,8 +20,9 @@ const MAX_TEXT_SCALE = 1.3;
 
 /** Lies along the foot of its parent, which keeps it clear of the safe area. */
 export function NoticeBar() {
-  const focused = useIsFocused();
-  const notice = useNotices(notices => (focused ? notices.current : null));
+  const inFront = useAppInFront();
+  const inView = useIsFocused() && inFront;
+  const notice = useNotices(notices => (inView ? notices.current : null));
   const dismiss = useNotices(notices => notices.dismiss);
   const retire = useNotices(notices => notices.retire);
 
@@ -57,7 +59,7 @@ export function NoticeBar() {
       duration={action ? DECIDING_MS : READING_MS}
       onDismiss={dismiss}
       wrapperStyle={styles.wrapper}
-      style={styles.bar}
+      style={[styles.bar, !action && styles.untouchable]}
     >
       {text}
     </Snackbar>
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: onInk.hairline,
   },
+  untouchable: {pointerEvents: 'none'},
   action: {minHeight: touchTarget},
 });

@@ -31,7 +31,7 @@ export function SwitchRow({
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        style={styles.switch}
+        style={[styles.switch, disabled && styles.disabled]}
       />
     </Pressable>
   );
@@ -45,4 +45,5 @@ const styles = StyleSheet.create({
     minHeight: touchTarget,
   },
   switch: {alignSelf: 'center'},
+  disabled: {opacity: 0.4},
 });

@@ -1,22 +1,39 @@
-import {useRef, type PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {onInk, space} from '../../theme/tokens';
+import {useRoom} from '../../hooks/useRoom';
+import {onInk, radius, space} from '../../theme/tokens';
+import {Icon} from '../common/Icon';
 import {NoticeBar} from '../common/NoticeBar';
 
+interface OptionsPaneProps extends PropsWithChildren {
+  /** While a file is on its way, so that "Saved" is true of what is on screen. */
+  locked: boolean;
+}
+
 /** Scrolls in what room the photo leaves. Notices pass here, clear of the print. */
-export function OptionsPane({children}: PropsWithChildren) {
-  const list = useRef<ScrollView>(null);
+export function OptionsPane({locked, children}: OptionsPaneProps) {
+  const [room, onLayout] = useRoom();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [scrolled, setScrolled] = useState(false);
+  const hidesMore = room && contentHeight > room.height + space.l && !scrolled;
   return (
-    <View style={styles.pane}>
+    <View onLayout={onLayout} style={styles.pane}>
       <ScrollView
-        ref={list}
-        onContentSizeChange={() => list.current?.flashScrollIndicators()}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onScroll={() => setScrolled(true)}
+        scrollEventThrottle={100}
+        style={locked && styles.locked}
         persistentScrollbar
         indicatorStyle="white"
         contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
+      {hidesMore && (
+        <View style={styles.more}>
+          <Icon name="chevron-down" size={18} color={onInk.accentText} />
+        </View>
+      )}
       <NoticeBar />
     </View>
   );
@@ -28,6 +45,16 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: onInk.raised,
+  },
+  locked: {opacity: 0.6, pointerEvents: 'none'},
+  more: {
+    position: 'absolute',
+    bottom: -space.xs,
+    alignSelf: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: radius.pill,
+    backgroundColor: onInk.hairline,
+    pointerEvents: 'none',
   },
   content: {gap: space.m, paddingTop: space.s, paddingBottom: space.l},
 });

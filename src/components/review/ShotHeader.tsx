@@ -4,8 +4,8 @@ import type {Trigger} from '../../capture/capture';
 import {STYLES} from '../../glitchEngine/styles';
 import type {Restyling} from '../../hooks/review/useRestyling';
 import {space, touchTarget} from '../../theme/tokens';
+import {ActionButton} from '../common/ActionButton';
 import {AppText} from '../common/AppText';
-import {RoundButton} from '../common/RoundButton';
 import {layout, MAX_FIXED_TEXT_SCALE} from './layout';
 
 const TRIGGER_NAMES: Record<Trigger, string> = {
@@ -34,7 +34,12 @@ export function ShotHeader({restyling}: ShotHeaderProps) {
         {STYLES[shown.recipe.styleId].name}
       </AppText>
       {!isAsTaken && (
-        <RoundButton icon="undo-variant" label="As taken" onPress={revert} />
+        <ActionButton
+          kind="text"
+          icon="undo-variant"
+          label="As taken"
+          onPress={revert}
+        />
       )}
       <View style={styles.facts}>
         <AppText

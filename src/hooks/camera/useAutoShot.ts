@@ -33,9 +33,9 @@ export function useAutoShot({autoShot, senses}: CameraSession) {
     if (!explained.current) {
       explained.current = true;
       const cause = soundOff
-        ? 'A sudden change of scene'
-        : 'A clap or a sudden change';
-      notices.getState().show(`${cause} fires it`);
+        ? 'a sudden change of scene'
+        : 'a clap or a sudden change';
+      notices.getState().show(`Auto shot fires at ${cause}`);
     }
   }
 

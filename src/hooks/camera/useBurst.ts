@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {releaseCapture, type Capture} from '../../capture/capture';
 import type {Device} from '../../device/device';
@@ -6,6 +6,7 @@ import {loadOriginal} from '../../export/loadOriginal';
 import {renderThumbnails} from '../../glitchEngine/thumbnails';
 import {useDevice} from '../../providers/DeviceProvider';
 import {useStores} from '../../providers/StoresProvider';
+import {useGuardedExit} from '../useGuardedExit';
 
 const SHORT_SIDE = 600;
 
@@ -32,11 +33,14 @@ async function drawThumbnail(
 export function useBurst() {
   const device = useDevice();
   const {shots} = useStores();
-  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const goBack = () => setAsking(true);
+  const exit = useGuardedExit(goBack);
   const [captures] = useState(() => shots.getState().burst ?? []);
   // In the captures' order. Null stands for one that couldn't be drawn.
   const [thumbnails, setThumbnails] = useState<(BurstThumbnail | null)[]>([]);
-  const kept = useRef<Capture>(null);
+  // Undefined until the user decides, and null for none.
+  const kept = useRef<Capture | null>(undefined);
 
   useEffect(() => {
     let open = true;
@@ -61,21 +65,23 @@ export function useBurst() {
     };
   }, [captures, device, shots]);
 
-  // The picker still takes presses while it fades out.
+  function keep(review: Capture | null): void {
+    // The picker still takes presses while it fades out.
+    if (kept.current !== undefined) {
+      return;
+    }
+    kept.current = review;
+    setAsking(false);
+    shots.setState({review});
+    exit(review ? StackActions.replace('Review') : undefined);
+  }
+
   return {
     captures,
     thumbnails,
-    keep(review: Capture): void {
-      if (navigation.isFocused()) {
-        kept.current = review;
-        shots.setState({review});
-        navigation.dispatch(StackActions.replace('Review'));
-      }
-    },
-    cancel(): void {
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    keep,
+    asking,
+    goBack,
+    stay: () => setAsking(false),
   };
 }

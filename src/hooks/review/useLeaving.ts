@@ -1,15 +1,18 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import type {ReviewSession} from '../../export/reviewSession';
+import {useGuardedExit} from '../useGuardedExit';
 
 /** Every way out of Review. None of them can lose a shot unasked. */
 export function useLeaving(session: ReviewSession) {
-  const navigation = useNavigation();
-  const [step, setStep] = useState<'staying' | 'asking' | 'leaving'>('staying');
+  const [asking, setAsking] = useState(false);
+  const exit = useGuardedExit(goBack);
 
   // If a save under way fails, Review stays open with the shot and the reason.
   async function leave(): Promise<void> {
-    setStep((await session.finishSending()) ? 'leaving' : 'staying');
+    setAsking(false);
+    if (await session.finishSending()) {
+      exit();
+    }
   }
 
   function goBack(): void {
@@ -17,22 +20,9 @@ export function useLeaving(session: ReviewSession) {
     if (kept || sendingTo) {
       leave();
     } else {
-      setStep('asking');
+      setAsking(true);
     }
   }
 
-  usePreventRemove(step !== 'leaving', goBack);
-
-  useEffect(() => {
-    if (step === 'leaving') {
-      navigation.goBack();
-    }
-  }, [step, navigation]);
-
-  return {
-    asking: step === 'asking',
-    goBack,
-    leave,
-    stay: () => setStep('staying'),
-  };
+  return {asking, goBack, leave, stay: () => setAsking(false)};
 }

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {Destination, Outcome} from '../../export/delivery';
 import type {PrintOrder} from '../../export/exportPhoto';
 import type {ReviewSession} from '../../export/reviewSession';
@@ -19,19 +19,23 @@ const NOTICES: Record<Destination, Partial<Record<Outcome, string>>> = {
   },
 };
 
-/** Gives a function that saves or shares what is on screen, and says how it went. */
+/** `send` saves or shares what is on screen, and says how it went. */
 export function useSending(session: ReviewSession, order: PrintOrder) {
   const {notices} = useStores();
+  const [refused, setRefused] = useState(false);
   // A notice's button outlives the render that made it.
   const onScreen = useRef(order);
   useEffect(() => {
     onScreen.current = order;
   }, [order]);
 
-  return async function send(to: Destination): Promise<void> {
+  async function send(to: Destination): Promise<void> {
     const outcome = await session.send(onScreen.current, to);
     if (!outcome) {
       return;
+    }
+    if (to === 'gallery') {
+      setRefused(outcome === 'refused');
     }
     const {show, dismiss} = notices.getState();
     const text = NOTICES[to][outcome];
@@ -41,5 +45,7 @@ export function useSending(session: ReviewSession, order: PrintOrder) {
     } else {
       dismiss();
     }
-  };
+  }
+
+  return {send, refused};
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
-import type {Size} from '../../glitchEngine/geometry';
+import type {Size} from '../glitchEngine/geometry';
 
 /** A view's size, which is kept while its screen is hidden and measures nothing. */
 export function useRoom(): [Size | null, (event: LayoutChangeEvent) => void] {
