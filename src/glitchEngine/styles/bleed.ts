@@ -35,7 +35,8 @@ float4 darkest;
 float4 lightest;
 
 bool inWindow(float3 colour) {
-  return abs(luma(colour) - window.x) < window.y;
+  float level = luma(colour);
+  return level > window.x && level < window.y;
 }
 
 // Follows the run to the first tone outside the window, noting its extremes.
@@ -68,7 +69,7 @@ float4 fill(float2 p) {
   if (wet < 0.3 + 0.3 * lane.x) {
     return float4(own, 0);
   }
-  window = float2(0.2 + light * 0.95, 0.17 + light * 0.36 + 0.09 * noise);
+  window = float2((0.03 + 0.59 * light) * (1 - 0.35 * noise), 0.85 + 0.35 * light + 0.09 * noise);
 
   float drip = (lane.z * lane.z * together * 1.6 + 0.2 * mid * lane.y) * (0.024 + 0.03 * noise + 0.02 * bass + 0.03 * motion);
   float3 above = soft(float2(aside, -drip));

@@ -76,7 +76,7 @@ float4 fill(float2 p) {
   float4 catches = step(0, beyond) / (1 + 8 * abs(beyond));
   float sparkle = drift(p * 3.5 + clock * 0.3);
   float sheen = dot(catches, float4(1, -0.7, 1, -0.7)) * (0.1 + 0.17 * sparkle + 0.05 * noise);
-  sheen *= sheen > 0 ? (0.25 + 2.2 * light) * (1.15 - luma(green)) : 1.1 * luma(green);
+  sheen *= sheen > 0 ? min(0.25 + 2.2 * light, 1.15) * (1.15 - luma(green)) : 1.1 * luma(green);
   float3 fringe = mix(float3(luma(split - green)), split - green, 1.55);
   return float4(0.5 + 0.5 * (fringe + sheen), (0.18 + sparkle * sparkle) * (0.55 + 0.6 * light));
 }`,
@@ -93,7 +93,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   float4 split = spectrum();
   fringe = split.rgb * 2 - 1;
   float4 near = abs(beyond);
-  float seam = saturate(1 - min(min(near.x, near.y), min(near.z, near.w)) * 400);
+  float seam = saturate(1 - min(min(near.x, near.y), min(near.z, near.w)) * min(400, 0.7 * pixels));
   return seen + fringe + seam * split.a;
 }
 

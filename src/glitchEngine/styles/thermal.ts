@@ -21,7 +21,7 @@ export const thermal: GlitchStyle = {
 float heatOf(float3 colour) {
   float level = max(luma(colour), 0);
   float warmth = (colour.r - colour.g) / (level + 0.25);
-  float heat = 0.04 + 0.52 * level / (level + light + 0.02) + level * (0.2 + 0.3 * min(level, 1));
+  float heat = 0.03 + 0.52 * level / (level + max(light, 0.07)) + level * (0.2 + 0.3 * min(level, 1));
   return heat + max(1 - heat, 0) * min(level, 0.27) * smoothstep(0.04, 0.3, warmth);
 }`,
   layers: [
