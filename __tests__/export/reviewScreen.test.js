@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {button, launch, pressBack, wait} from '../camera/driveCamera';
 import {createFakeDevice} from '../support/fakeDevice';

@@ -1,7 +1,7 @@
 import {useState, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useRoom} from '../../hooks/useRoom';
-import {onInk, radius, space} from '../../theme/tokens';
+import {onInk, space} from '../../theme/tokens';
 import {Icon} from '../common/Icon';
 import {NoticeBar} from '../common/NoticeBar';
 
@@ -31,7 +31,7 @@ export function OptionsPane({locked, children}: OptionsPaneProps) {
       </ScrollView>
       {hidesMore && (
         <View style={styles.more}>
-          <Icon name="chevron-down" size={18} color={onInk.accentText} />
+          <Icon name="chevron-down" size={16} color={onInk.accentText} />
         </View>
       )}
       <NoticeBar />
@@ -49,11 +49,11 @@ const styles = StyleSheet.create({
   locked: {opacity: 0.6, pointerEvents: 'none'},
   more: {
     position: 'absolute',
-    bottom: -space.xs,
-    alignSelf: 'center',
-    paddingHorizontal: space.m,
-    borderRadius: radius.pill,
-    backgroundColor: onInk.hairline,
+    bottom: 0,
+    width: '100%',
+    alignItems: 'center',
+    backgroundColor: onInk.ground,
+    boxShadow: `0 -6px 6px ${onInk.ground}`,
     pointerEvents: 'none',
   },
   content: {gap: space.m, paddingTop: space.s, paddingBottom: space.l},
