@@ -92,7 +92,7 @@ float4 fill(float2 p) {
   float down = toTop / (toTop + min(toFoot, span - along * span) + 1e-4);
   float3 ink = mix(darkest.rgb, lightest.rgb, down);
   float grade = (down * down - 0.36) * (0.34 + 0.16 * noise + 0.12 * treble);
-  return float4(mix(float3(luma(ink)), ink, 1.15 - grade) * (1 + grade), 0.1);
+  return float4(mix(float3(luma(ink)), ink, 1.15 - grade) * (1 + grade) + 0.05 * grade, 0.1);
 }`,
     },
   ],

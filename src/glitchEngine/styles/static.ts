@@ -68,7 +68,7 @@ float3 shade(float2 p, float2 offset, float3 seen) {
   signal += offset.x * (2 * light + 3.2 * signal);
   float3 tint = (seen - level) * saturate(1.3 - 1.9 * loss);
   float3 cold = float3(-0.03, 0.004, 0.045) * (1.2 - light);
-  return tint + cold + (signal + snow * (0.06 + 0.5 * loss) * min(1, 0.55 + 1.2 * light));
+  return tint + cold + (signal + snow * (0.06 + 0.5 * loss) * min(1, 0.68 + light));
 }
 
 float4 afterimage(float3 earlier) {
