@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import type {Capture} from '../capture/capture';
 import {ActionButton} from '../components/common/ActionButton';
 import {ConfirmDialog} from '../components/common/ConfirmDialog';
@@ -8,6 +9,7 @@ import {FileLine} from '../components/review/FileLine';
 import {OptionsPane} from '../components/review/OptionsPane';
 import {RestyleRow} from '../components/review/RestyleRow';
 import {ReviewActions} from '../components/review/ReviewActions';
+import {ReviewErrorFallback} from '../components/review/ReviewErrorFallback';
 import {ShotHeader} from '../components/review/ShotHeader';
 import {Stage} from '../components/review/Stage';
 import type {Size} from '../glitchEngine/geometry';
@@ -36,30 +38,33 @@ function Review({taken}: ReviewProps) {
   const {source, thumbnails, fault} = pictures;
   return (
     <Ground tone="ink" onAccessibilityEscape={leaving.goBack}>
-      <ShotHeader restyling={restyling} />
-      <Stage
-        pictures={pictures}
-        size={stage}
-        onSize={setStage}
-        onRetry={retry}
-      />
-      <FileLine
-        source={source}
-        prefs={order.prefs}
-        sendingTo={progress.sendingTo}
-      />
-      <OptionsPane locked={progress.sendingTo !== null}>
-        {refused && (
-          <ActionButton
-            kind="text"
-            icon="cog-outline"
-            label="Open system settings"
-            onPress={openSystemSettings}
-          />
-        )}
-        <RestyleRow restyling={restyling} thumbnails={thumbnails} />
-        <ExportOptions source={source} largestStill={taken.largestStill} />
-      </OptionsPane>
+      {/* The root boundary would unmount Review, which releases the capture. */}
+      <ErrorBoundary FallbackComponent={ReviewErrorFallback}>
+        <ShotHeader restyling={restyling} />
+        <Stage
+          pictures={pictures}
+          size={stage}
+          onSize={setStage}
+          onRetry={retry}
+        />
+        <FileLine
+          source={source}
+          prefs={order.prefs}
+          sendingTo={progress.sendingTo}
+        />
+        <OptionsPane locked={progress.sendingTo !== null}>
+          {refused && (
+            <ActionButton
+              kind="text"
+              icon="cog-outline"
+              label="Open system settings"
+              onPress={openSystemSettings}
+            />
+          )}
+          <RestyleRow restyling={restyling} thumbnails={thumbnails} />
+          <ExportOptions source={source} largestStill={taken.largestStill} />
+        </OptionsPane>
+      </ErrorBoundary>
       <ReviewActions
         progress={progress}
         unreadable={!source && fault !== null}

@@ -3,11 +3,8 @@ import {ActivityIndicator} from 'react-native-paper';
 import type {Pictures} from '../../export/previewer';
 import type {Size} from '../../glitchEngine/geometry';
 import {onInk, space} from '../../theme/tokens';
-import {ActionButton} from '../common/ActionButton';
-import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
 import {ComparablePhoto} from './ComparablePhoto';
-import {MAX_FIXED_TEXT_SCALE} from './layout';
+import {RetryPrompt} from './RetryPrompt';
 
 interface StageProps {
   pictures: Pictures;
@@ -29,24 +26,7 @@ export function Stage({pictures, size, onSize, onRetry}: StageProps) {
       {!preview && !fault && (
         <ActivityIndicator aria-label="Developing" color={onInk.accentText} />
       )}
-      {fault && (
-        <>
-          <Icon name="image-broken-variant" size={40} color={onInk.mutedText} />
-          <AppText
-            role="alert"
-            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-            style={styles.fault}
-          >
-            {fault}
-          </AppText>
-          <ActionButton
-            kind="outlined"
-            icon="refresh"
-            label="Try again"
-            onPress={onRetry}
-          />
-        </>
-      )}
+      {fault && <RetryPrompt message={fault} onRetry={onRetry} />}
     </View>
   );
 }
@@ -58,7 +38,5 @@ const styles = StyleSheet.create({
     marginHorizontal: space.s,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.m,
   },
-  fault: {maxWidth: 280, textAlign: 'center'},
 });
