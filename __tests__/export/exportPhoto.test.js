@@ -4,6 +4,7 @@ import {CROPS, LAYOUTS} from '../../src/export/options';
 import {reducePhoto, renderPreview} from '../../src/export/preview';
 import {planFile} from '../../src/export/printPlan';
 import {sizeOf} from '../../src/glitchEngine/geometry';
+import {STYLE_IDS} from '../../src/glitchEngine/styleIds';
 import {
   makeImage,
   makePhoto,
@@ -134,19 +135,46 @@ test("the shot's trail is in the file", async () => {
 });
 
 test.each([
-  ['at its own size', 160, 1],
-  ['slightly reduced', 152, 1],
-  ['much reduced', 100, 2],
+  {outputWidth: 160, expectedCount: 0},
+  {outputWidth: 108, expectedCount: 0},
+  {outputWidth: 100, expectedCount: 1},
 ])(
-  'a photo %s needs %i px wide only %i surfaces of that size',
-  async (_, width, count) => {
+  'scaling 160 px to $outputWidth px allocates $expectedCount intermediate surfaces',
+  async ({outputWidth, expectedCount}) => {
     const makeSurface = jest.fn(testGpu.makeSurface);
     const renderer = {...direct, gpu: {...testGpu, makeSurface}};
-    await renderPreview(renderer, photo, makeOrder(), {width, height: 500});
-    // One more is the unprocessed print's.
-    expect(makeSurface.mock.calls.filter(([w]) => w === width)).toHaveLength(
-      count + 1,
-    );
+    await renderPreview(renderer, photo, makeOrder(), {
+      width: outputWidth,
+      height: 500,
+    });
+    // A preview has two output surfaces: processed and original.
+    expect(
+      makeSurface.mock.calls.filter(([width]) => width === outputWidth),
+    ).toHaveLength(expectedCount + 2);
+  },
+);
+
+test.each(STYLE_IDS)(
+  '%s renders a directly sampled source like a downscaled one',
+  async styleId => {
+    const source = makeImage(160, 120, (x, y) => [40 + x, 60 + y, 120]);
+    const downscaledSource = reducePhoto(testGpu, source, 90);
+    const renderPixels = async image => {
+      const order = makeOrder({recipe: {styleId}});
+      const preview = await renderPreview(
+        direct,
+        image,
+        order,
+        sizeOf(downscaledSource),
+      );
+      return readRgba(imageOf(preview.processedUri));
+    };
+    expect(
+      meanDifference(
+        await renderPixels(source),
+        await renderPixels(downscaledSource),
+      ),
+    ).toBeLessThan(1.5);
   },
 );
 

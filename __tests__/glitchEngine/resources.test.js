@@ -45,26 +45,34 @@ test('a slow phone gets a smaller viewfinder, and a recovered one gets it back',
 });
 
 test('10,000 frames, failures among them, leave nothing alive and build each shader once', async () => {
-  let [alive, made, failureOdds] = [[], 0, 0.003];
-  const watch = (owner, method) => {
-    const make = owner[method];
-    owner[method] = function (...args) {
-      if (seeded(1, made++) < failureOdds) {
+  const liveObjects = new Set();
+  let allocationCount = 0;
+  let failureProbability = 0.003;
+  const trackAllocations = (owner, methodName) => {
+    const allocateObject = owner[methodName];
+    owner[methodName] = function (...args) {
+      if (seeded(1, allocationCount++) < failureProbability) {
         throw new Error('Out of memory');
       }
-      const object = make.apply(this, args);
-      alive.push(object);
+      const object = allocateObject.apply(this, args);
+      const disposeObject = object.dispose.bind(object);
+      object.dispose = () => {
+        liveObjects.delete(object);
+        disposeObject();
+      };
+      liveObjects.add(object);
       return object;
     };
   };
   const gpu = {...testGpu};
-  watch(gpu, 'makeSurface');
-  watch(Skia, 'Paint');
-  watch(Skia.Shader, 'MakeColor');
-  watch(classOf(frame), 'makeShaderOptions');
-  watch(classOf(frame), 'makeNonTextureImage');
-  watch(classOf(surface), 'makeImageSnapshot');
-  watch(classOf(effect), 'makeShaderWithChildren');
+  trackAllocations(gpu, 'makeSurface');
+  trackAllocations(Skia, 'Paint');
+  trackAllocations(Skia, 'Matrix');
+  trackAllocations(Skia.Shader, 'MakeColor');
+  trackAllocations(classOf(frame), 'makeShaderOptions');
+  trackAllocations(classOf(frame), 'makeNonTextureImage');
+  trackAllocations(classOf(surface), 'makeImageSnapshot');
+  trackAllocations(classOf(effect), 'makeShaderWithChildren');
   const compile = jest.spyOn(Skia.RuntimeEffect, 'Make');
 
   const rig = openViewfinder({
@@ -72,7 +80,7 @@ test('10,000 frames, failures among them, leave nothing alive and build each sha
     onPicture: picture => picture.dispose(),
     onScene() {},
   });
-  let mostAlive = 0;
+  let peakObjectCount = 0;
   for (let shown = 0; shown < 10000; shown++) {
     const styleId = STYLE_IDS[Math.floor(shown / 200) % STYLE_IDS.length];
     rig.view = {
@@ -83,20 +91,17 @@ test('10,000 frames, failures among them, leave nothing alive and build each sha
       afterMs: 33,
       orientation: {turns: 2, mirrored: false},
     });
-    alive = alive.filter(object => !object.ref.isDeleted());
-    mostAlive = Math.max(mostAlive, alive.length);
+    peakObjectCount = Math.max(peakObjectCount, liveObjects.size);
   }
   // The frame thread drops its history on the first frame after a restart.
-  failureOdds = 1;
+  failureProbability = 1;
   rig.viewfinder.restart();
   await rig.show(frame);
 
   expect(rig.faults.length).toBeGreaterThan(100);
-  expect(mostAlive).toBeLessThan(40);
-  const kinds = alive
-    .filter(object => !object.ref.isDeleted())
-    .map(object => object.__typename__);
-  expect(new Set(kinds)).toEqual(new Set(['Surface']));
+  expect(peakObjectCount).toBeLessThan(40);
+  const liveTypeNames = [...liveObjects].map(object => object.__typename__);
+  expect(new Set(liveTypeNames)).toEqual(new Set(['Surface']));
   const sources = compile.mock.calls.flat();
   expect(new Set(sources).size).toBe(sources.length);
 });

@@ -36,22 +36,26 @@ export interface Print {
 const FEET: Record<Layout, Foot | null> = {picture: null, strip, poster};
 
 /**
- * A reduction this slight cannot alias, so the style reads the source itself.
- * That spares a pass and a copy in the usual case, 12.2 MP saved as 12.
+ * From this scale up, the shader samples `print.source` directly. That saves a
+ * pass and an intermediate texture, which would be a fifth full-size copy.
  */
-const SLIGHT_REDUCTION = 0.9;
+const MIN_DIRECT_SAMPLING_SCALE = 2 / 3;
 
-function drawStyled(canvas: SkCanvas, gpu: Gpu, print: Print, recipe: Recipe) {
+function drawStyledPhoto(
+  canvas: SkCanvas,
+  gpu: Gpu,
+  print: Print,
+  recipe: Recipe,
+) {
   'worklet';
   const {source, trail} = print;
   const size = {width: print.plan.photo.width, height: print.plan.photo.height};
   withDisposal(own => {
     const photo =
-      size.width >= source.width() * SLIGHT_REDUCTION
+      size.width >= source.width() * MIN_DIRECT_SAMPLING_SCALE
         ? source
         : own(renderImage(gpu, size, on => drawFitted(on, source, size)));
-    canvas.scale(size.width / photo.width(), size.height / photo.height());
-    drawGlitch(canvas, gpu, {photo, trail}, recipe);
+    drawGlitch(canvas, gpu, {photo, trail}, recipe, size);
   });
 }
 
@@ -62,7 +66,7 @@ function drawPicture(canvas: SkCanvas, gpu: Gpu, print: Print): void {
   canvas.clipRect(print.plan.picture, ClipOp.Intersect, false);
   canvas.translate(x, y);
   if (print.recipe) {
-    drawStyled(canvas, gpu, print, print.recipe);
+    drawStyledPhoto(canvas, gpu, print, print.recipe);
   } else {
     drawFitted(canvas, print.source, {width, height});
   }

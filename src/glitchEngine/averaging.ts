@@ -2,7 +2,7 @@ import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import type {Gpu} from '../device/threads';
 import {withDisposal} from './disposal';
 import type {Size} from './geometry';
-import {imageShader, shadeCanvas} from './shading';
+import {createImageShader, shadeCanvas} from './shading';
 import {renderScratch} from './surfaces';
 
 /** Four smooth reads cover four pixels each way. */
@@ -31,7 +31,7 @@ function drawStep(canvas: SkCanvas, image: SkImage, size: Size): void {
     shadeCanvas(canvas, {
       sksl: AVERAGE,
       uniforms: [image.width() / size.width, image.height() / size.height],
-      inputs: [own(imageShader(image, 'smooth'))],
+      inputs: [own(createImageShader(image, 'smooth'))],
     }),
   );
 }

@@ -8,11 +8,11 @@ import type {Gpu} from '../device/threads';
 import {drawAveraged} from './averaging';
 import {withDisposal} from './disposal';
 import {driveFor} from './drive';
-import {sizeOf, withShortSide} from './geometry';
+import {sizeOf, withShortSide, type Size} from './geometry';
 import type {Recipe} from './recipe';
 import {preludeUniforms} from './shader/prelude';
 import {buildProgram} from './shader/program';
-import {imageShader, shadeCanvas} from './shading';
+import {createImageShader, shadeCanvas} from './shading';
 import {STYLE_IDS} from './styleIds';
 import {STYLES} from './styles';
 import {renderScratch} from './surfaces';
@@ -30,17 +30,19 @@ const PROGRAMS = Object.fromEntries(
 
 /**
  * The one drawing function, for viewfinder, thumbnails, preview and file. It
- * paints the photo's own rectangle, so the photo comes at the output's scale.
+ * fills `outputSize`, by default the size of `photo`. It samples `photo` without
+ * mipmaps, so the caller must downscale a much larger one first.
  */
 export function drawGlitch(
   canvas: SkCanvas,
   gpu: Gpu,
   {photo, trail}: Picture,
   recipe: Recipe,
+  outputSize?: Size,
 ): void {
   'worklet';
   const program = PROGRAMS[recipe.styleId];
-  const size = sizeOf(photo);
+  const size = outputSize ?? sizeOf(photo);
   const drive = driveFor(recipe, size);
   const {frame} = drive;
   const uniforms = preludeUniforms(drive).concat(
@@ -48,13 +50,17 @@ export function drawGlitch(
   );
 
   withDisposal(own => {
-    const inputs = [own(imageShader(photo, 'mirrored'))];
+    const photoToOutput = own(Skia.Matrix()).scale(
+      size.width / photo.width(),
+      size.height / photo.height(),
+    );
+    const inputs = [own(createImageShader(photo, 'mirrored', photoToOutput))];
     if (program.softSide) {
       const softSize = withShortSide(size, program.softSide);
       const soft = renderScratch(gpu, 'soft', softSize, on =>
         drawAveraged(on, gpu, photo, softSize),
       );
-      inputs.push(own(imageShader(own(soft), 'mirrored')));
+      inputs.push(own(createImageShader(own(soft), 'mirrored')));
     }
     program.layers.forEach(({name, cells, blend, sksl}) => {
       const layerSize = {
@@ -65,7 +71,12 @@ export function drawGlitch(
         shadeCanvas(on, {sksl, uniforms, inputs}),
       );
       inputs.push(
-        own(imageShader(own(layer), blend === 'none' ? 'nearest' : 'smooth')),
+        own(
+          createImageShader(
+            own(layer),
+            blend === 'none' ? 'nearest' : 'smooth',
+          ),
+        ),
       );
     });
 
@@ -77,7 +88,7 @@ export function drawGlitch(
     inputs.push(
       own(
         trail
-          ? imageShader(trail, 'smooth')
+          ? createImageShader(trail, 'smooth')
           : Skia.Shader.MakeColor(Skia.Color(0)),
       ),
     );

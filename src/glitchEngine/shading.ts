@@ -6,6 +6,7 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
+  type SkMatrix,
   type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
@@ -31,15 +32,24 @@ function effectFor(sksl: string): SkRuntimeEffect {
   return effect;
 }
 
-/** `mirrored` is smooth too, and shows more picture past an edge, not a smear. */
-export function imageShader(
+/** `mirrored` is linear filtering with mirror tiling; the other modes clamp. */
+export function createImageShader(
   image: SkImage,
-  reads: 'nearest' | 'smooth' | 'mirrored',
+  samplingMode: 'nearest' | 'smooth' | 'mirrored',
+  localMatrix?: SkMatrix,
 ): SkShader {
   'worklet';
-  const tiling = reads === 'mirrored' ? TileMode.Mirror : TileMode.Clamp;
-  const filter = reads === 'nearest' ? FilterMode.Nearest : FilterMode.Linear;
-  return image.makeShaderOptions(tiling, tiling, filter, MipmapMode.None);
+  const tileMode =
+    samplingMode === 'mirrored' ? TileMode.Mirror : TileMode.Clamp;
+  const filterMode =
+    samplingMode === 'nearest' ? FilterMode.Nearest : FilterMode.Linear;
+  return image.makeShaderOptions(
+    tileMode,
+    tileMode,
+    filterMode,
+    MipmapMode.None,
+    localMatrix,
+  );
 }
 
 /** Runs a shader over the canvas's whole clip. */

@@ -3,7 +3,7 @@ import type {Hold} from '../device/camera';
 import type {Gpu} from '../device/threads';
 import {withDisposal} from './disposal';
 import {sizeOf, turnCanvas, turnedSize} from './geometry';
-import {imageShader, shadeCanvas} from './shading';
+import {createImageShader, shadeCanvas} from './shading';
 import {readBack, renderScratch} from './surfaces';
 
 /** Pixels on the short side of the trail and of the frames it is built from. */
@@ -75,7 +75,7 @@ export function advanceTrail(gpu: Gpu, step: TrailStep): SkImage {
         shadeCanvas(canvas, {
           sksl: FADE,
           uniforms: [Math.exp(-step.elapsedMs / FADE_MS)],
-          inputs: [own(imageShader(trail, 'nearest'))],
+          inputs: [own(createImageShader(trail, 'nearest'))],
         });
       }
       turnCanvas(canvas, size, hold);
@@ -83,7 +83,7 @@ export function advanceTrail(gpu: Gpu, step: TrailStep): SkImage {
         sksl: STAMP,
         uniforms: [],
         inputs: [present, earlier].map(frame =>
-          own(imageShader(frame, 'smooth')),
+          own(createImageShader(frame, 'smooth')),
         ),
         blendMode: BlendMode.SrcOver,
       });
