@@ -9,16 +9,20 @@ float2 within(float2 offset, float limit) {
 }`;
 
 /**
- * A quarter of the hue range is a right angle between two colours' tints. This
- * stops a few degrees short of it, and lets go as the original turns grey.
+ * A quarter of the hue range is 90° between two chroma vectors. This limits the
+ * angle to a few degrees less, and fades out as `original` approaches grey.
  */
-export const HOLD_HUE = `
-float3 holdColour(float3 colour, float3 original) {
-  float3 tint = colour - dot(colour, float3(1.0 / 3));
-  float3 home = original - dot(original, float3(1.0 / 3));
-  float power = dot(home, home) + 1e-6;
-  float stray = 0.12 * sqrt(dot(tint, tint) * power) - dot(tint, home);
-  return saturate(colour + home * (max(stray, 0) / max(power, 0.005)));
+export const CLAMP_HUE = `
+float3 clampColour(float3 colour, float3 original) {
+  float3 chroma = colour - dot(colour, float3(1.0 / 3));
+  float3 originalChroma = original - dot(original, float3(1.0 / 3));
+  float squaredNorm = dot(originalChroma, originalChroma) + 1e-6;
+  float deficit = 0.12 * sqrt(dot(chroma, chroma) * squaredNorm) - dot(chroma, originalChroma);
+  float3 corrected = colour + originalChroma * (max(deficit, 0) / max(squaredNorm, 0.005));
+  // Clipping each channel would rotate the hue, so all three are rescaled together.
+  float lowerBound = min(min(corrected.r, corrected.g), min(corrected.b, 0));
+  float upperBound = max(max(corrected.r, corrected.g), max(corrected.b, 1));
+  return (corrected - lowerBound) / (upperBound - lowerBound);
 }`;
 
 function skslColour(hex: string): string {
@@ -27,14 +31,14 @@ function skslColour(hex: string): string {
 }
 
 /** For a style that recolours: its first channel picks along the palette. */
-export function holdToPalette(palette: readonly string[]): string {
+export function buildPaletteClamp(palette: readonly string[]): string {
   const [first, ...rest] = palette.map(skslColour);
   const ramps = rest.map(
     (stop, index) =>
       `(${stop} - ${skslColour(palette[index])}) * saturate(along - ${index})`,
   );
   return `
-float3 holdColour(float3 colour, float3 original) {
+float3 clampColour(float3 colour, float3 original) {
   float along = colour.x * ${rest.length};
   return ${[first, ...ramps].join(' + ')};
 }`;
@@ -56,6 +60,6 @@ half4 main(float2 xy) {
   float3 earlier = trail.rgb * (gain / (trail.a + 1e-5)) + black;
   float4 ghost = afterimage(earlier);
   float opacity = ${MAX_TRAIL_OPACITY} * saturate(ghost.a * trail.a);
-  return half4(holdColour(mix(colour, saturate(ghost.rgb), opacity),
-                          mix(seen, earlier, opacity)), 1);
+  return half4(clampColour(mix(colour, saturate(ghost.rgb), opacity),
+                           mix(seen, earlier, opacity)), 1);
 }`;

@@ -1,5 +1,10 @@
 import type {GlitchStyle, Layer} from '../style';
-import {BOUNDED_MAIN, HOLD_HUE, holdToPalette, LIMIT_OFFSET} from './bounds';
+import {
+  BOUNDED_MAIN,
+  buildPaletteClamp,
+  CLAMP_HUE,
+  LIMIT_OFFSET,
+} from './bounds';
 import {PRELUDE} from './prelude';
 
 /** A style's passes, ready to run. Each takes the ones before it as inputs. */
@@ -108,7 +113,7 @@ half4 main(float2 xy) {
     }),
     sksl: [
       assemble(common + style.shader, inputsOf(layers.length), 'reach'),
-      palette ? holdToPalette(palette) : HOLD_HUE,
+      palette ? buildPaletteClamp(palette) : CLAMP_HUE,
       BOUNDED_MAIN,
     ].join('\n'),
   };

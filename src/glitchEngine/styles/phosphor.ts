@@ -1,14 +1,10 @@
 import type {Drive} from '../drive';
 import type {GlitchStyle} from '../style';
 
-/** A dark room drives the tube hard, and a bright one holds its mid-tones down. */
-function circuit({noise, light, motion}: Drive): number[] {
+/** Returns `slope`, `bulge` and `relief`. `slope`, the shadow gain, falls with `light`. */
+function computeUniforms({noise, light, motion}: Drive): number[] {
   'worklet';
-  return [
-    1 / (0.05 + 1.1 * light + 1.4 * light * light),
-    0.24 + 0.14 * motion,
-    2.5 * noise,
-  ];
+  return [1 / (0.04 + 3.3 * light * light), 0.24 + 0.14 * motion, 2.5 * noise];
 }
 
 export const phosphor: GlitchStyle = {
@@ -18,7 +14,7 @@ export const phosphor: GlitchStyle = {
     'Noise bends the beams over bright shapes and rolls hum bars down the tube. Light sets the gain, so a dark room is lifted most. Motion bulges the glass and leaves a long afterglow.',
   palette: ['#010607', '#04402f', '#14a257', '#7bf296', '#f4ffe6'],
   softSide: 180,
-  uniforms: circuit,
+  uniforms: computeUniforms,
   common: `
 uniform float slope;
 uniform float bulge;

@@ -18,11 +18,13 @@ export const thermal: GlitchStyle = {
   common: `
 // Centred on the scene's mean. Skin of any tone is redder than it is green,
 // so that share counts as heat as well as brightness does.
-float heatOf(float3 colour) {
+float computeHeat(float3 colour) {
   float level = max(luma(colour), 0);
-  float warmth = (colour.r - colour.g) / (level + 0.25);
+  float redness = (colour.r - colour.g) / (level + 0.25);
   float heat = 0.03 + 0.52 * level / (level + max(light, 0.07)) + level * (0.2 + 0.3 * min(level, 1));
-  return heat + max(1 - heat, 0) * min(level, 0.27) * smoothstep(0.04, 0.3, warmth);
+  // In low light, redness at full weight would outweigh the luminance contrast.
+  float rednessWeight = min(level, 0.27) * min(1, 2.8 * light);
+  return heat + max(1 - heat, 0) * rednessWeight * smoothstep(0.04, 0.3, redness);
 }`,
   layers: [
     {
@@ -44,7 +46,7 @@ float4 fill(float2 p) {
     + fine * 0.045 * treble;
   // A thermal lens reads cooler toward its rim, which sets the subject apart.
   float2 q = p / frame - 0.5;
-  plume = plume * min(1, 0.5 + 2 * light) + (0.06 - min(dot(q, q), 0.3)) * light;
+  plume = plume * min(1, 0.5 + light) + (0.06 - min(dot(q, q), 0.3)) * light;
   return float4(0.5 + 0.5 * shimmer, 0.55 + 1.6 * plume, 0, 1);
 }`,
     },
@@ -62,7 +64,7 @@ float4 fill(float2 p) {
   float3 b = soft(centre + float2(0.0055, -0.0055));
   float3 c = soft(centre + float2(-0.0055, 0.0055));
   float3 d = soft(centre + float2(0.0055, 0.0055));
-  float4 heats = float4(heatOf(a), heatOf(b), heatOf(c), heatOf(d));
+  float4 heats = float4(computeHeat(a), computeHeat(b), computeHeat(c), computeHeat(d));
   float heat = dot(heats, float4(0.25));
   heat = mix(heat, smoothstep(0.1, 0.92, heat), 0.6) + (flow.y - 0.55) * 0.5;
   return float4(heat, length(heats.xy - heats.wz) * 4, luma(a + b + c + d) * 0.2 + 0.1, flow.x);
