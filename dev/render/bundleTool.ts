@@ -9,21 +9,22 @@ const CACHE = path.join(PROJECT_ROOT, 'node_modules/.cache/glitch-camera');
 
 const KEEP_BUNDLES_MS = 60 * 60 * 1000;
 
-function sourceHash(entry: string): string {
-  const filesIn = (folder: string, recursive: boolean) =>
+function computeSourceHash(entry: string): string {
+  const listFiles = (directory: string, recursive: boolean) =>
     fs
-      .readdirSync(path.join(PROJECT_ROOT, folder), {
+      .readdirSync(path.join(PROJECT_ROOT, directory), {
         recursive,
         withFileTypes: true,
       })
-      .filter(found => found.isFile())
-      .map(found => path.join(found.parentPath, found.name));
+      .filter(dirent => dirent.isFile())
+      .map(dirent => path.join(dirent.parentPath, dirent.name));
   const hash = createHash('sha256').update(entry);
   for (const file of [
     path.join(PROJECT_ROOT, 'package-lock.json'),
-    ...filesIn('src', true),
-    ...filesIn('dev', true),
-    ...filesIn(path.dirname(entry), false),
+    ...listFiles('patches', false),
+    ...listFiles('src', true),
+    ...listFiles('dev', true),
+    ...listFiles(path.dirname(entry), false),
   ]) {
     hash.update(fs.readFileSync(file));
   }
@@ -42,7 +43,7 @@ function removeOldBundles(): void {
 
 /** Gives the folder that holds `entry` as `tool.bundle`, and its assets. */
 export function bundleTool(entry: string): string {
-  const folder = path.join(CACHE, sourceHash(entry));
+  const folder = path.join(CACHE, computeSourceHash(entry));
   if (fs.existsSync(folder)) {
     return folder;
   }
