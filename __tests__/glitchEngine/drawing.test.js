@@ -5,7 +5,7 @@ import {drawFitted} from '../../src/glitchEngine/fitPhoto';
 import {sizeOf} from '../../src/glitchEngine/geometry';
 import {preludeUniforms} from '../../src/glitchEngine/shader/prelude';
 import {buildProgram} from '../../src/glitchEngine/shader/program';
-import {imageShader, shadeCanvas} from '../../src/glitchEngine/shading';
+import {createImageShader, shadeCanvas} from '../../src/glitchEngine/shading';
 import {renderImage} from '../../src/glitchEngine/surfaces';
 import {
   makeImage,
@@ -34,7 +34,9 @@ function drawStyle(photo, parts) {
   });
   const drive = driveFor(makeRecipe({light}), sizeOf(photo));
   const uniforms = [...preludeUniforms(drive), 1, 1];
-  const inputs = [photo, trail].map(image => imageShader(image, 'smooth'));
+  const inputs = [photo, trail].map(image =>
+    createImageShader(image, 'smooth'),
+  );
   return readRgba(
     renderImage(testGpu, sizeOf(photo), on =>
       shadeCanvas(on, {sksl, uniforms, inputs}),
@@ -62,6 +64,24 @@ describe('a style that tries to pass the bounds', () => {
     shade => {
       const [red, green, blue] = drawStyle(flat([200, 60, 60]), {shade});
       expect(2 * red - green - blue).toBeGreaterThan(0);
+    },
+  );
+
+  test.each([
+    {original: [40, 180, 190], shade: 'float3(1, 0.6, 1)'},
+    {original: [110, 74, 52], shade: 'float3(0, 0.7, 0)'},
+    {original: [200, 190, 40], shade: 'float3(1, 0.5, 1)'},
+  ])(
+    'keeps $shade within 86° of the hue of $original at the gamut boundary',
+    ({original, shade}) => {
+      const computeHue = ([red, green, blue]) =>
+        Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue);
+      const pixels = drawStyle(flat(original), {shade});
+      const hueDistance = Math.acos(
+        Math.cos(computeHue(pixels) - computeHue(original)),
+      );
+      // The bound is 90°; 8-bit quantisation of a low chroma needs the remainder.
+      expect((hueDistance * 180) / Math.PI).toBeLessThan(86);
     },
   );
 
